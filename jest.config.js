@@ -1,0 +1,60 @@
+const preset = require('@react-native/jest-preset');
+
+const UNCOMPILED_PACKAGES = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@notifee',
+  '@op-engineering',
+  'gifted-charts-core',
+  'make-plural',
+  'quran-meta',
+  'standard-navigation',
+];
+
+const sharedConfig = {
+  moduleNameMapper: {
+    // quran-meta exports these paths for `import` only, and Jest resolves with `require`.
+    '^quran-meta/hafs$': '<rootDir>/node_modules/quran-meta/dist/hafs.js',
+    '^quran-meta/i18n$': '<rootDir>/node_modules/quran-meta/dist/i18n/index.js',
+  },
+  setupFiles: ['<rootDir>/test/support/removeUnsupportedIntl.js'],
+  transformIgnorePatterns: [
+    `node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')})/)`,
+  ],
+};
+
+const coreProject = {
+  ...sharedConfig,
+  displayName: 'core',
+  testEnvironment: 'node',
+  testMatch: ['<rootDir>/test/(logic|data|localization|styles)/**/*.test.js'],
+};
+
+function createPlatformProject(platform) {
+  return {
+    ...sharedConfig,
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: {...preset.haste, defaultPlatform: platform},
+    setupFiles: [
+      ...sharedConfig.setupFiles,
+      'react-native-gesture-handler/jestSetup',
+    ],
+    testMatch: [
+      '<rootDir>/test/(acceptance|components|screens|services)/**/*.test.js',
+    ],
+    transform: {
+      '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+    },
+  };
+}
+
+module.exports = {
+  projects: [
+    coreProject,
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+  testTimeout: 60000,
+};
