@@ -1,5 +1,6 @@
 // Converts between input values and the instants that the native pickers take. Nothing here reads the
 // local fields of a `Date`, because Hermes keeps its old time zone after the device's zone changes.
+import {getDatePart, toLocalDateTime} from '../../logic/dates/localTime';
 
 // Not 1970-01-01: the iOS picker treats timestamp 0 as unset.
 const TIME_REFERENCE_DATE = '2000-01-01';
@@ -16,16 +17,8 @@ export const timeConverter = {
  * dialog reads limits in the device's zone whatever `timeZoneName` is.
  */
 export function createDateConverter(timeZoneName) {
-  const formatter = new Intl.DateTimeFormat('en-US', {
-    timeZone: timeZoneName,
-    year: 'numeric',
-    month: '2-digit',
-    day: '2-digit',
-  });
-
   function formatValue(instant) {
-    const [month, day, year] = formatter.format(instant).split('/');
-    return `${year}-${month}-${day}`;
+    return getDatePart(toLocalDateTime(instant.getTime(), timeZoneName));
   }
 
   function parseValue(date) {
