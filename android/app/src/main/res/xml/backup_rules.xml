@@ -1,0 +1,6 @@
+<?xml version="1.0" encoding="utf-8"?>
+<!-- Android 11 and earlier. Keep equal to data_extraction_rules.xml. -->
+<full-backup-content>
+    <include domain="database" path="itmam.db" />
+    <include domain="database" path="itmam.db-journal" />
+</full-backup-content>
