@@ -1,0 +1,8 @@
+import {Platform} from 'react-native';
+
+/** Declares the suite only in the Jest project of `platform`. */
+export function describeOnPlatform(platform, declareTests) {
+  if (Platform.OS === platform) {
+    describe(`on ${platform}`, declareTests);
+  }
+}

@@ -1,0 +1,4 @@
+/** Resolves after the pending microtasks have run. */
+export function flushPromises() {
+  return new Promise(jest.requireActual('timers').setImmediate);
+}
