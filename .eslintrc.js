@@ -6,7 +6,10 @@ const NATIVE_ONLY_PACKAGES = [
   'react-native-device-info',
   'react-native-localize',
   'react-native-share',
-].map(name => ({name, message: 'Only services/ imports native-only packages.'}));
+].map(name => ({
+  name,
+  message: 'Only services/ imports native-only packages.',
+}));
 
 const REACT_PACKAGES = {
   group: ['react', 'react-native', 'react-native-*', '@react-native*/*'],

@@ -14,9 +14,8 @@ const UNCOMPILED_PACKAGES = [
 
 const sharedConfig = {
   moduleNameMapper: {
-    // quran-meta exports these paths for `import` only, and Jest resolves with `require`.
+    // quran-meta exports this path for `import` only, and Jest resolves with `require`.
     '^quran-meta/hafs$': '<rootDir>/node_modules/quran-meta/dist/hafs.js',
-    '^quran-meta/i18n$': '<rootDir>/node_modules/quran-meta/dist/i18n/index.js',
   },
   setupFiles: ['<rootDir>/test/support/removeUnsupportedIntl.js'],
   transformIgnorePatterns: [

@@ -1,0 +1,8 @@
+/** The database is unusable. `code` is 'openFailed', 'migrationFailed' or 'newerSchema'. */
+export class StorageError extends Error {
+  constructor(code, message) {
+    super(message);
+    this.name = 'StorageError';
+    this.code = code;
+  }
+}

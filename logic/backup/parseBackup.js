@@ -1,0 +1,53 @@
+import {getDotPath, safeParse} from 'valibot';
+
+import {ValidationError} from '../ValidationError';
+import {backupSchema} from './backupSchema';
+import {BACKUP_FORMAT, BACKUP_FORMAT_VERSION} from './serializeBackup';
+import {validateBackupRecords} from './validateBackupRecords';
+
+const MAX_MEGABYTES = 20;
+
+export function validateBackupSize(byteCount) {
+  if (byteCount > MAX_MEGABYTES * 1024 * 1024) {
+    throw new ValidationError('backupTooLarge', {max: MAX_MEGABYTES});
+  }
+}
+
+function parseJson(text) {
+  // `trim` also removes a byte order mark.
+  const json = text.trim();
+  if (json === '') {
+    throw new ValidationError('backupEmpty');
+  }
+  try {
+    return JSON.parse(json);
+  } catch {
+    const isBackup = json.includes(BACKUP_FORMAT);
+    throw new ValidationError(isBackup ? 'backupDamaged' : 'backupForeign');
+  }
+}
+
+/** Validates the whole `text` of a backup file and returns `{exportedAt, data}`. */
+export function parseBackup(text) {
+  validateBackupSize(text.length);
+  const content = parseJson(text);
+  if (content?.format !== BACKUP_FORMAT) {
+    throw new ValidationError('backupForeign');
+  }
+  if (content.formatVersion > BACKUP_FORMAT_VERSION) {
+    throw new ValidationError('backupNewerVersion');
+  }
+  const result = safeParse(backupSchema, content, {abortEarly: true});
+  if (!result.success) {
+    const path = getDotPath(result.issues[0]);
+    throw new ValidationError('backupInvalidField', {path});
+  }
+
+  const {formatVersion, exportedAt, ...data} = result.output;
+  validateBackupRecords(data);
+  const reminders = data.reminders.map(reminder => ({
+    ...reminder,
+    notificationId: null,
+  }));
+  return {exportedAt, data: {...data, reminders}};
+}

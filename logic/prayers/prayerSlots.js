@@ -1,0 +1,48 @@
+import {PAGE_STEP} from '../limits';
+
+export const PRAYER_KEYS = ['subuh', 'dzuhur', 'ashar', 'maghrib', 'isya'];
+export const SLOT_POSITIONS = ['before', 'after'];
+
+/** The ten slots, in prayer order. */
+export const DEFAULT_PRAYER_SLOTS = PRAYER_KEYS.flatMap(key =>
+  SLOT_POSITIONS.map(position => ({
+    key,
+    position,
+    enabled: position === 'after',
+  })),
+);
+
+export function isSameSlot(firstSlot, secondSlot) {
+  return (
+    firstSlot.key === secondSlot.key &&
+    firstSlot.position === secondSlot.position
+  );
+}
+
+/** Returns the printed pages that a reader touches between two positions, such as 4.5 and 9. */
+export function getPageRange(startPosition, endPosition) {
+  return {
+    firstPage: Math.floor(startPosition) + 1,
+    lastPage: Math.ceil(endPosition),
+  };
+}
+
+/**
+ * Divides `targetPages` among the enabled slots in half pages, the remainder going to the
+ * earliest. Reading starts after `startPosition`. Slots with no pages are left out.
+ */
+export function splitAcrossPrayers(targetPages, startPosition, prayerSlots) {
+  const enabledSlots = prayerSlots.filter(slot => slot.enabled);
+  const unitCount = targetPages / PAGE_STEP;
+  const unitsPerSlot = Math.floor(unitCount / enabledSlots.length);
+  const remainder = unitCount % enabledSlots.length;
+  let endPosition = startPosition;
+  return enabledSlots
+    .map(({key, position}, index) => {
+      const pages = (unitsPerSlot + (index < remainder ? 1 : 0)) * PAGE_STEP;
+      endPosition += pages;
+      const range = getPageRange(endPosition - pages, endPosition);
+      return {key, position, pages, endPosition, ...range};
+    })
+    .filter(slot => slot.pages > 0);
+}
