@@ -12,7 +12,13 @@ const NATIVE_ONLY_PACKAGES = [
 }));
 
 const REACT_PACKAGES = {
-  group: ['react', 'react-native', 'react-native-*', '@react-native*/*'],
+  group: [
+    'react',
+    'react-native',
+    'react-native-*',
+    '@react-native*/*',
+    '!react-native-uuid',
+  ],
   message: 'This layer runs without React and React Native.',
 };
 
@@ -23,6 +29,7 @@ const LAYERS = [
   'localization',
   'data',
   'contexts',
+  'hooks',
   'components',
   'screens',
   'navigation',
@@ -42,6 +49,7 @@ module.exports = {
   ignorePatterns: ['android/', 'ios/', 'output/', '!.*.js'],
   rules: {
     'no-unused-vars': ['error', {ignoreRestSiblings: true}],
+    'react/react-in-jsx-scope': 'off',
     'react/no-unstable-nested-components': ['error', {allowAsProps: true}],
     'import/no-restricted-paths': [
       'error',

@@ -7,7 +7,11 @@ import {validateBackupRecords} from './validateBackupRecords';
 
 const MAX_MEGABYTES = 20;
 
+/** `byteCount` is null if the file's provider reports no size. */
 export function validateBackupSize(byteCount) {
+  if (byteCount === 0) {
+    throw new ValidationError('backupEmpty');
+  }
   if (byteCount > MAX_MEGABYTES * 1024 * 1024) {
     throw new ValidationError('backupTooLarge', {max: MAX_MEGABYTES});
   }
@@ -16,9 +20,7 @@ export function validateBackupSize(byteCount) {
 function parseJson(text) {
   // `trim` also removes a byte order mark.
   const json = text.trim();
-  if (json === '') {
-    throw new ValidationError('backupEmpty');
-  }
+  validateBackupSize(json.length);
   try {
     return JSON.parse(json);
   } catch {
@@ -29,7 +31,6 @@ function parseJson(text) {
 
 /** Validates the whole `text` of a backup file and returns `{exportedAt, data}`. */
 export function parseBackup(text) {
-  validateBackupSize(text.length);
   const content = parseJson(text);
   if (content?.format !== BACKUP_FORMAT) {
     throw new ValidationError('backupForeign');

@@ -1,9 +1,21 @@
-import {addDays, countDays, validateDate} from '../dates/calendarDates';
+import {
+  addDays,
+  countDays,
+  getLaterDate,
+  validateDate,
+} from '../dates/calendarDates';
 import {validateNumber} from '../input/parseNumber';
 import {getPageAmountRange, MAX_PLANNED_DAYS} from '../limits';
-import {calculateUpcomingProgress} from '../progress/calculateProgress';
+import {
+  calculateOriginalDailyTarget,
+  calculateUpcomingProgress,
+} from '../progress/calculateProgress';
 import {getPlanOn} from '../progress/plans';
-import {EMPTY_PLAN_FIELDS, getEndDateRange} from './targetDraft';
+import {
+  EMPTY_PLAN_FIELDS,
+  getEarlyFinishDate,
+  getEndDateRange,
+} from './targetDraft';
 
 export function createEndDateChange(endDate) {
   return {mode: 'date', endDate, pagesPerDay: null};
@@ -70,7 +82,28 @@ export function revisePlan(record, change, today, revisionId) {
 export function previewPlanChange(record, change, today) {
   const revisedRecord = revisePlan(record, change, today, null);
   const progress = calculateUpcomingProgress(revisedRecord, today);
-  return {dailyTarget: progress.todayTarget, endDate: progress.endDate};
+  return {
+    dailyTarget: progress.todayTarget,
+    endDate: progress.endDate,
+    earlyFinishDate: getEarlyFinishDate(progress),
+  };
+}
+
+/** Returns the current end date or, without one ahead, the date that the original pace reaches. */
+export function suggestEndDate(record, today) {
+  const {target} = record;
+  const {endDate, pagesRemaining} = calculateUpcomingProgress(record, today);
+  const dayCount = Math.ceil(
+    pagesRemaining / calculateOriginalDailyTarget(target),
+  );
+  const suggestedDate =
+    endDate !== null && endDate >= today
+      ? endDate
+      : addDays(today, dayCount - 1);
+  const {minDate, maxDate} = getRevisedEndDateRange(target, today);
+  return suggestedDate > maxDate
+    ? maxDate
+    : getLaterDate(suggestedDate, minDate);
 }
 
 /**

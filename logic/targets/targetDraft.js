@@ -1,11 +1,6 @@
 // A draft is the part of a target that the reader chooses: `{mode, startPage, totalPages,
 // startDate, plannedDays, endDate, pagesPerDay}`, with null in the fields of the other modes.
-import {
-  addDays,
-  countDays,
-  getLaterDate,
-  validateDate,
-} from '../dates/calendarDates';
+import {addDays, countDays, validateDate} from '../dates/calendarDates';
 import {validateNumber} from '../input/parseNumber';
 import {
   getPageAmountRange,
@@ -52,28 +47,33 @@ export function validateTargetFields(draft) {
   }
 }
 
+/**
+ * A daily target is at least half a page, so a long plan can run out of pages before its end
+ * date. Returns the date on which it does, or null.
+ */
+export function getEarlyFinishDate(progress) {
+  const {pagesRemaining, todayActualPages, daysRemaining, endDate} = progress;
+  const maxDayCount = (pagesRemaining + todayActualPages) / PAGE_STEP;
+  return maxDayCount < daysRemaining
+    ? addDays(endDate, maxDayCount - daysRemaining)
+    : null;
+}
+
 /** Validates a draft that would be saved today, and returns the figures of its preview. */
 export function previewDraft(draft, today) {
   validateDate(draft.startDate, getStartDateRange(today));
   validateTargetFields(draft);
   const record = {target: draft, revisions: [], logs: []};
   const progress = calculateUpcomingProgress(record, today);
-  const {endDate, daysRemaining, pagesRemaining} = progress;
+  const {endDate} = progress;
   if (endDate < today) {
     throw new ValidationError('planAlreadyEnded', {endDate});
   }
-
-  // A daily target is at least half a page, so a long plan can run out of pages early.
-  const maxReadingDayCount = pagesRemaining / PAGE_STEP;
-  const firstDate = getLaterDate(today, draft.startDate);
   return {
     dailyTarget: progress.todayTarget,
     carriedPages: progress.carriedPages,
     endDate,
     dayCount: countDays(draft.startDate, endDate),
-    earlyFinishDate:
-      maxReadingDayCount < daysRemaining
-        ? addDays(firstDate, maxReadingDayCount - 1)
-        : null,
+    earlyFinishDate: getEarlyFinishDate(progress),
   };
 }

@@ -1,0 +1,77 @@
+import {StyleSheet, View} from 'react-native';
+
+import {useServices} from '../../contexts/ServicesContext';
+import {useLocalizer} from '../../contexts/StoreContext';
+import {useTheme} from '../../contexts/ThemeContext';
+import {parseTime, serializeTime} from '../../logic/dates/localTime';
+import {SPACING} from '../../styles/metrics';
+import {ListRow} from '../lists/ListRow';
+import {ErrorText} from '../text/ErrorText';
+
+function PickerRow({icon, label, valueText, error, testID, ...props}) {
+  const {DateTimeInput} = useServices();
+  const {languageCode, uses24HourClock, formatError} = useLocalizer();
+  const {colors, isDark} = useTheme();
+  return (
+    <View>
+      <DateTimeInput
+        label={label}
+        locale={languageCode}
+        is24Hour={uses24HourClock}
+        isDark={isDark}
+        accentColor={colors.primary}
+        testID={testID}
+        renderButton={onPress => (
+          <ListRow
+            icon={icon}
+            title={label}
+            subtitle={valueText}
+            onPress={onPress}
+            testID={`${testID}.button`}
+          />
+        )}
+        {...props}
+      />
+      {error && (
+        <View style={styles.error}>
+          <ErrorText message={formatError(error)} testID={`${testID}.error`} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** A row that opens the platform's date picker. `range` is `{minDate, maxDate}`. */
+export function DateRow({date, range, today, ...props}) {
+  const {t, formatDate} = useLocalizer();
+  return (
+    <PickerRow
+      mode="date"
+      icon="calendar-outline"
+      value={date}
+      valueText={date === today ? t('common.today') : formatDate(date, 'long')}
+      minimumValue={range.minDate}
+      maximumValue={range.maxDate}
+      {...props}
+    />
+  );
+}
+
+/** A row that opens the platform's time picker. `time` is `{hour, minute}`. */
+export function TimeRow({time, onChange, ...props}) {
+  const {formatTime} = useLocalizer();
+  return (
+    <PickerRow
+      mode="time"
+      icon="clock-outline"
+      value={serializeTime(time)}
+      valueText={formatTime(time)}
+      onChange={value => onChange(parseTime(value))}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  error: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md},
+});

@@ -1,0 +1,36 @@
+import {Pressable, StyleSheet} from 'react-native';
+import {Switch as PaperSwitch} from 'react-native-paper';
+
+import {useTheme} from '../../contexts/ThemeContext';
+import {MIN_TOUCH_SIZE} from '../../styles/metrics';
+
+export const SWITCH_WIDTH = 72;
+
+/** The platform's switch, inside a touch target of full size. */
+export function Switch({label, value, onChange, testID}) {
+  const {colors} = useTheme();
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => onChange(!value)}
+      style={styles.touchTarget}>
+      <PaperSwitch
+        aria-label={label}
+        value={value}
+        onValueChange={onChange}
+        color={colors.primary}
+        testID={testID}
+      />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  touchTarget: {
+    minWidth: SWITCH_WIDTH,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,18 @@
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
+
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+
+/**
+ * While `isEnabled`, the back button and the back gesture call `onBack` and leave the screen open.
+ * Other navigation, such as after a save or a notification tap, goes through.
+ */
+export function useBackInterception(isEnabled, onBack) {
+  const navigation = useNavigation();
+  usePreventRemove(isEnabled, ({data: {action}}) => {
+    if (BACK_ACTION_TYPES.includes(action.type)) {
+      onBack();
+    } else {
+      navigation.dispatch(action);
+    }
+  });
+}

@@ -1,0 +1,37 @@
+import {ConfirmDialog} from '../../components/dialogs/ConfirmDialog';
+import {RecordLoadingState} from '../../components/layout/RecordLoadingState';
+import {useCommands, useLocalizer} from '../../contexts/StoreContext';
+import {useShowToast} from '../../contexts/ToastContext';
+import {useTargetRecord} from '../../hooks/useTargetRecord';
+
+export function ReopenDialog({targetId, onClose}) {
+  const {t, formatLog} = useLocalizer();
+  const {reopenTarget} = useCommands();
+  const showToast = useShowToast();
+  const {record, error, retry} = useTargetRecord(targetId);
+  const lastLog = record?.logs.at(-1);
+
+  async function reopenAndNotify() {
+    await reopenTarget(targetId);
+    showToast({message: t('reopen.done')});
+  }
+
+  return (
+    <ConfirmDialog
+      title={t('reopen.title')}
+      message={
+        lastLog &&
+        t('reopen.message', {
+          entry: formatLog(lastLog),
+          page: lastLog.pageAfter - lastLog.pagesRead,
+        })
+      }
+      confirmLabel={t('reopen.action')}
+      isDestructive
+      isConfirmDisabled={!lastLog}
+      onConfirm={reopenAndNotify}
+      onClose={onClose}>
+      {!record && <RecordLoadingState error={error} onRetry={retry} />}
+    </ConfirmDialog>
+  );
+}
