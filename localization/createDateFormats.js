@@ -10,31 +10,51 @@ export function createDateFormats({
 }) {
   const names = catalog.calendar;
 
-  /**
-   * `style` is 'short' (9 Feb), 'heading' (Tuesday, 9 Feb), 'long' (Tuesday, 9 February) or
-   * 'full' (9 Feb 2027). Outside the current year, every style has the year.
-   */
-  function formatDate(date, style = 'short') {
-    const {year, month, day} = splitDate(date);
-    const text = t(`calendar.patterns.${style === 'full' ? 'short' : style}`, {
+  /** `style` is 'short' (9 Feb), 'heading' (Tuesday, 9 Feb) or 'long' (Tuesday, 9 February). */
+  function formatDateWithoutYear(date, style = 'short') {
+    const {month, day} = splitDate(date);
+    return t(`calendar.patterns.${style}`, {
       day,
       month: names.months[month - 1],
       shortMonth: names.shortMonths[month - 1],
       weekday: names.weekdays[getWeekday(date)],
     });
-    return style === 'full' || year !== currentYear
-      ? t('calendar.patterns.withYear', {date: text, year})
-      : text;
   }
 
+  function formatDateWithYear(date, style) {
+    return t('calendar.patterns.withYear', {
+      date: formatDateWithoutYear(date, style),
+      year: splitDate(date).year,
+    });
+  }
+
+  /** Adds the year unless it is the current one. */
+  function formatDate(date, style) {
+    return splitDate(date).year === currentYear
+      ? formatDateWithoutYear(date, style)
+      : formatDateWithYear(date, style);
+  }
+
+  /** Names a shared month or year once, at the end. */
   function formatDateRange(firstDate, lastDate) {
     if (firstDate === lastDate) {
       return formatDate(firstDate);
     }
+    const firstParts = splitDate(firstDate);
+    const lastParts = splitDate(lastDate);
+    if (firstParts.year !== lastParts.year) {
+      return t('format.spacedRange', {
+        first: formatDateWithYear(firstDate),
+        last: formatDateWithYear(lastDate),
+      });
+    }
     const last = formatDate(lastDate);
-    return firstDate.slice(0, 7) === lastDate.slice(0, 7)
-      ? t('format.range', {first: splitDate(firstDate).day, last})
-      : t('format.spacedRange', {first: formatDate(firstDate), last});
+    return firstParts.month === lastParts.month
+      ? t('format.range', {first: firstParts.day, last})
+      : t('format.spacedRange', {
+          first: formatDateWithoutYear(firstDate),
+          last,
+        });
   }
 
   function formatShortWeekday(date) {
@@ -62,6 +82,8 @@ export function createDateFormats({
 
   return {
     formatDate,
+    formatDateWithYear,
+    formatDateWithoutYear,
     formatDateRange,
     formatShortWeekday,
     formatHijriDate,

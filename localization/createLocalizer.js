@@ -56,6 +56,6 @@ export function createLocalizer({
     t,
     ...numberFormats,
     ...dateFormats,
-    ...createReadingFormats({t, catalog, formatDate: dateFormats.formatDate}),
+    ...createReadingFormats({t, catalog, ...dateFormats}),
   };
 }

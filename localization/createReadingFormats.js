@@ -1,7 +1,12 @@
 import {ValidationError} from '../logic/ValidationError';
 
 /** Returns the formatters of pages, positions, prayer slots, logs and errors. */
-export function createReadingFormats({t, catalog, formatDate}) {
+export function createReadingFormats({
+  t,
+  catalog,
+  formatDate,
+  formatDateWithYear,
+}) {
   /** Joins short phrases into one line, leaving out the absent ones. */
   function joinPhrases(...phrases) {
     return phrases.filter(Boolean).join(catalog.format.separator);
@@ -56,7 +61,7 @@ export function createReadingFormats({t, catalog, formatDate}) {
     if (name === 'log') {
       return ['entry', formatLog(value)];
     }
-    return [name, name.endsWith('Date') ? formatDate(value, 'full') : value];
+    return [name, name.endsWith('Date') ? formatDateWithYear(value) : value];
   }
 
   /** Any error other than a ValidationError gets the message under `fallbackCode`. */

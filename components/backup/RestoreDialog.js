@@ -13,7 +13,7 @@ import {describeContents} from './describeContents';
 /** Shows what `backup` holds and what it replaces, and imports it on confirmation. */
 export function RestoreDialog({backup, onClose}) {
   const localizer = useLocalizer();
-  const {t, formatDate} = localizer;
+  const {t, formatDateWithYear} = localizer;
   const {replaceAllData} = useCommands();
   const storedCounts = useSelector(selectStoredCounts);
   const showToast = useShowToast();
@@ -37,7 +37,7 @@ export function RestoreDialog({backup, onClose}) {
       <Notice
         icon="file-document-outline"
         title={t('backup.savedOn', {
-          date: formatDate(getDatePart(exportedAt), 'full'),
+          date: formatDateWithYear(getDatePart(exportedAt)),
         })}
         message={describeContents(localizer, {
           targetCount: data.targets.length,

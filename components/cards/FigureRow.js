@@ -25,6 +25,6 @@ export function FigureRow({figures, variant = 'title'}) {
 
 const styles = StyleSheet.create({
   group: {gap: SPACING.sm},
-  row: {flexDirection: 'row'},
-  column: {flexGrow: 1, flexShrink: 1},
+  row: {flexDirection: 'row', gap: 0},
+  column: {flex: 1},
 });

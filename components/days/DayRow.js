@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {useLocalizer, useToday} from '../../contexts/StoreContext';
 import {useTheme} from '../../contexts/ThemeContext';
+import {splitDate} from '../../logic/dates/calendarDates';
 import {SPACING} from '../../styles/metrics';
 import {BaseButton} from '../buttons/BaseButton';
 import {Divider} from '../lists/ListCard';
@@ -49,11 +50,19 @@ function getDifferenceColor(difference, isToday) {
 }
 
 export const DayRow = memo(function DayRow({summary, isPaused, onPress}) {
-  const {t, formatDate, formatNumber, formatPercent, formatSignedNumber} =
-    useLocalizer();
+  const {
+    t,
+    formatDate,
+    formatDateWithoutYear,
+    formatNumber,
+    formatPercent,
+    formatSignedNumber,
+  } = useLocalizer();
   const {colors, isLargeText} = useTheme();
   const {date, targetPages, actualPages, difference, percent} = summary;
-  const isToday = date === useToday();
+  const today = useToday();
+  const isToday = date === today;
+  const {year} = splitDate(date);
   const dateText = isToday ? t('common.today') : formatDate(date);
   const figures = {
     target: formatNumber(targetPages),
@@ -65,7 +74,16 @@ export const DayRow = memo(function DayRow({summary, isPaused, onPress}) {
     isPaused ? 'history.pausedDay' : 'history.day',
     figures,
   );
-  const dateCell = <Text weight="semiBold">{dateText}</Text>;
+  const dateCell = (
+    <>
+      <Text weight="semiBold">
+        {isToday ? dateText : formatDateWithoutYear(date)}
+      </Text>
+      {year !== splitDate(today).year && (
+        <Caption>{formatNumber(year)}</Caption>
+      )}
+    </>
+  );
   const cells = isPaused
     ? [null, <Text key="actual">{figures.actual}</Text>, null, null]
     : [

@@ -13,6 +13,7 @@ const BAR_GAP = 2;
 const MAX_BAR_WIDTH = 15;
 // Leaves room above the tallest bar for its label.
 const HEADROOM_RATIO = 1.18;
+const LEFT_TO_RIGHT_STYLE = {direction: 'ltr'};
 
 /** Paired bars of target and actual pages. It runs left-to-right in every language. */
 export function WeekBars({week, label}) {
@@ -50,15 +51,14 @@ export function WeekBars({week, label}) {
       accessible
       role="img"
       aria-label={label}
-      dir="ltr"
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
-      style={styles.chart}
+      style={[styles.chart, LEFT_TO_RIGHT_STYLE]}
       testID="history.chart">
-      <View style={styles.bars}>
+      <View style={[styles.bars, {paddingHorizontal: columnGap / 2}]}>
         {width > 0 && (
           <BarChart
             data={bars}
-            width={width}
+            width={width - columnGap / 2}
             height={CHART_HEIGHT}
             maxValue={
               Math.max(1, ...bars.map(bar => bar.value)) * HEADROOM_RATIO
@@ -66,12 +66,11 @@ export function WeekBars({week, label}) {
             barWidth={barWidth}
             barBorderTopLeftRadius={4}
             barBorderTopRightRadius={4}
-            initialSpacing={columnGap / 2}
+            initialSpacing={0}
             endSpacing={0}
             yAxisLabelWidth={0}
             yAxisThickness={0}
-            xAxisThickness={1}
-            xAxisColor={colors.divider}
+            xAxisThickness={0}
             xAxisLabelsHeight={0}
             hideYAxisText
             hideRules
@@ -98,7 +97,7 @@ export function WeekBars({week, label}) {
 }
 
 const styles = StyleSheet.create({
-  chart: {direction: 'ltr', marginHorizontal: SPACING.sm},
+  chart: {marginHorizontal: SPACING.sm},
   bars: {height: CHART_HEIGHT + SPACING.lg, pointerEvents: 'none'},
   barLabel: {flexShrink: 0},
   weekdays: {flexDirection: 'row'},

@@ -7,8 +7,17 @@ import {parseTime, serializeTime} from '../../logic/dates/localTime';
 import {SPACING} from '../../styles/metrics';
 import {ListRow} from '../lists/ListRow';
 import {ErrorText} from '../text/ErrorText';
+import {Text} from '../text/Text';
 
-function PickerRow({icon, label, valueText, error, testID, ...props}) {
+function PickerRow({
+  icon,
+  label,
+  valueText,
+  isValueLarge,
+  error,
+  testID,
+  ...props
+}) {
   const {DateTimeInput} = useServices();
   const {languageCode, uses24HourClock, formatError} = useLocalizer();
   const {colors, isDark} = useTheme();
@@ -25,7 +34,15 @@ function PickerRow({icon, label, valueText, error, testID, ...props}) {
           <ListRow
             icon={icon}
             title={label}
-            subtitle={valueText}
+            label={`${label}, ${valueText}`}
+            subtitle={!isValueLarge && valueText}
+            trailing={
+              isValueLarge ? (
+                <Text variant="figure" color="primaryText">
+                  {valueText}
+                </Text>
+              ) : undefined
+            }
             onPress={onPress}
             testID={`${testID}.button`}
           />
@@ -66,6 +83,7 @@ export function TimeRow({time, onChange, ...props}) {
       icon="clock-outline"
       value={serializeTime(time)}
       valueText={formatTime(time)}
+      isValueLarge
       onChange={value => onChange(parseTime(value))}
       {...props}
     />

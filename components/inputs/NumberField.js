@@ -12,11 +12,15 @@ import {Stepper} from './Stepper';
 
 const MAX_HERO_CHARACTER_COUNT = 4;
 
-/** The large number of a form, typed or stepped. `range` is `{min, max, step}`. */
+/**
+ * The large number of a form, typed or stepped. `range` is `{min, max, step}`. While the text is
+ * empty, `placeholderValue` is shown faintly and the steps start from it.
+ */
 export function NumberField({
   label,
   caption = label,
   text,
+  placeholderValue,
   range,
   error,
   onChangeText,
@@ -33,13 +37,19 @@ export function NumberField({
     <View style={styles.field}>
       <Stepper
         label={label}
-        value={value}
+        value={text === '' ? placeholderValue : value}
         range={range}
         onChange={newValue => onChangeText(formatNumber(newValue))}
         testID={testID}>
         <TextInput
           aria-label={label}
           value={text}
+          placeholder={
+            placeholderValue === undefined
+              ? undefined
+              : formatNumber(placeholderValue)
+          }
+          placeholderTextColor={colors.placeholder}
           onChangeText={onChangeText}
           onSubmitEditing={() => onSubmit()}
           inputMode={range.step === 1 ? 'numeric' : 'decimal'}

@@ -20,6 +20,8 @@ export function Switch({label, value, onChange, testID}) {
         value={value}
         onValueChange={onChange}
         color={colors.primary}
+        trackColor={{false: colors.outline, true: colors.switchTrack}}
+        ios_backgroundColor={colors.outline}
         testID={testID}
       />
     </Pressable>

@@ -3,7 +3,7 @@
 const fs = require('node:fs');
 
 const BACKUP_TEXT = fs.readFileSync(
-  require.resolve('../sampleData/backup.json'),
+  require.resolve('../../test/fixtures/version1/backup.json'),
   'utf8',
 );
 
@@ -254,8 +254,8 @@ const SCREEN_STATES = {
     'settings.language',
   ],
   'settings-restart': [
-    'shortfall',
-    'settings.digitStyle',
+    'shortfall&language=en',
+    'restartNotice',
     'tabs.settings',
     'settings.language',
     'dialog.option.ar',

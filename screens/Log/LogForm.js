@@ -73,6 +73,7 @@ export function LogForm({record, editedLog, initialDate, onSave}) {
             page: pageBefore,
           })}
           text={form.text}
+          placeholderValue={inputMode === 'pageReached' ? pageBefore : 0}
           range={form.range}
           error={!form.dateError && fieldError}
           onChangeText={text => updateFields({text})}

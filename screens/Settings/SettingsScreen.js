@@ -18,8 +18,8 @@ export function SettingsScreen({navigation}) {
       <DeliveryNotice />
       <ReminderSection />
       <PrayerSlotSection />
-      <GeneralSection />
       <RestartNotice />
+      <GeneralSection />
       <DataSection />
       <ListCard title={t('settings.about')}>
         <ListRow

@@ -12,9 +12,9 @@ import {RADIUS, SPACING} from '../../styles/metrics';
 const STATUS_STYLES = {
   read: {surface: 'primary', border: 'primary', content: 'onPrimary'},
   inProgress: {
-    surface: 'warningSurface',
-    border: 'warning',
-    content: 'warning',
+    surface: 'surface',
+    border: 'primary',
+    content: 'primaryText',
   },
   upcoming: {surface: 'inset', border: 'inset', content: 'text'},
   outside: {surface: 'surface', border: 'outline', content: 'textMuted'},

@@ -19,7 +19,7 @@ function describePlan({t, formatDate, formatPages}, plan) {
 
 export function TargetFacts({record, progress}) {
   const localizer = useLocalizer();
-  const {t, formatDate} = localizer;
+  const {t, formatDate, formatDateWithYear} = localizer;
   const today = useToday();
   const {target, revisions} = record;
   const {plan, endDate, hasStarted} = progress;
@@ -49,7 +49,7 @@ export function TargetFacts({record, progress}) {
       />
       <ValueRow
         label={t(hasStarted ? 'detail.started' : 'plan.startDate')}
-        value={formatDate(target.startDate, 'full')}
+        value={formatDateWithYear(target.startDate)}
       />
       {endDate && (
         <ValueRow
@@ -58,14 +58,14 @@ export function TargetFacts({record, progress}) {
               ? 'detail.estimatedFinish'
               : 'plan.finishDate',
           )}
-          value={formatDate(endDate, 'full')}
+          value={formatDateWithYear(endDate)}
           testID="detail.finishDate"
         />
       )}
       {projectedDate && (
         <ValueRow
           label={t('detail.projectedFinish')}
-          value={formatDate(projectedDate, 'full')}
+          value={formatDateWithYear(projectedDate)}
           testID="detail.projectedFinish"
         />
       )}
