@@ -39,10 +39,9 @@ function createPlatformProject(platform) {
     setupFiles: [
       ...sharedConfig.setupFiles,
       'react-native-gesture-handler/jestSetup',
+      '<rootDir>/test/support/setUpScreens.js',
     ],
-    testMatch: [
-      '<rootDir>/test/(acceptance|components|screens|services)/**/*.test.js',
-    ],
+    testMatch: ['<rootDir>/test/(acceptance|screens|services)/**/*.test.js'],
     transform: {
       '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
     },

@@ -22,10 +22,6 @@ export function createReadingFormats({
       : t('units.pageRange', {firstPage, lastPage});
   }
 
-  function formatTargetRange({startPage, totalPages}) {
-    return formatPageRange({firstPage: startPage, lastPage: totalPages});
-  }
-
   function getSurahName(surah) {
     return catalog.quran.surahNames[surah - 1];
   }
@@ -77,7 +73,6 @@ export function createReadingFormats({
     joinPhrases,
     formatPages,
     formatPageRange,
-    formatTargetRange,
     getSurahName,
     formatPosition,
     formatSlot,

@@ -22,6 +22,6 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     borderRadius: RADIUS.control,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.sm,
+    padding: SPACING.sm,
   },
 });

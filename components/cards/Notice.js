@@ -7,15 +7,23 @@ import {RADIUS, SPACING} from '../../styles/metrics';
 import {TONES} from '../../styles/tones';
 import {TextButton} from '../buttons/TextButton';
 import {Icon} from '../graphics/Icon';
+import {useRevealRef} from '../layout/FormScrollView';
 import {Text} from '../text/Text';
 
 /** A tinted message. Each of `actions` is `{label, onPress, testID?}`. */
-export function Notice({icon, title, message, actions, tone = 'info', testID}) {
+export function Notice({
+  icon,
+  title,
+  message,
+  actions,
+  tone = 'info',
+  ...props
+}) {
   const {colors, isLargeText} = useTheme();
   const {surface, content} = TONES[tone];
   return (
     <View
-      testID={testID}
+      {...props}
       style={[
         styles.notice,
         actions && styles.withActions,
@@ -47,12 +55,14 @@ export function Notice({icon, title, message, actions, tone = 'info', testID}) {
 export function ErrorNotice({error, errorCode, onRetry}) {
   const {t, formatError} = useLocalizer();
   const message = error && formatError(error, errorCode);
+  const revealRef = useRevealRef(message);
   useAnnouncement(message);
   if (!error) {
     return null;
   }
   return (
     <Notice
+      ref={revealRef}
       tone="danger"
       icon="alert-circle-outline"
       message={message}

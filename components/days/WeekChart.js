@@ -22,7 +22,7 @@ function LegendItem({color, text}) {
 /** Target against actual, a week at a time. */
 export function WeekChart({daySummaries}) {
   const {t, formatDate, formatDateRange} = useLocalizer();
-  const {colors} = useTheme();
+  const {colors, isRightToLeft} = useTheme();
   const [weeksBack, setWeeksBack] = useState(0);
   const week = getChartWeek(daySummaries, weeksBack);
   const description = week
@@ -34,6 +34,23 @@ export function WeekChart({daySummaries}) {
         actual: summary.actualPages,
       }),
     );
+
+  const previousButton = {
+    label: t('history.previousWeek'),
+    isDisabled: weeksBack >= countWeeks(daySummaries) - 1,
+    onPress: () => setWeeksBack(weeksBack + 1),
+    testID: 'history.previousWeek',
+  };
+  const nextButton = {
+    label: t('history.nextWeek'),
+    isDisabled: weeksBack === 0,
+    onPress: () => setWeeksBack(weeksBack - 1),
+    testID: 'history.nextWeek',
+  };
+  // The bars run left-to-right in every language, so the previous week is always on the left.
+  const [startButton, endButton] = isRightToLeft
+    ? [nextButton, previousButton]
+    : [previousButton, nextButton];
 
   return (
     <Card isPadded={false} style={styles.card}>
@@ -47,22 +64,8 @@ export function WeekChart({daySummaries}) {
             <LegendItem color={colors.primary} text={t('history.read')} />
           </View>
         </View>
-        <IconButton
-          icon="chevron-left"
-          color="primaryText"
-          label={t('history.previousWeek')}
-          isDisabled={weeksBack >= countWeeks(daySummaries) - 1}
-          onPress={() => setWeeksBack(weeksBack + 1)}
-          testID="history.previousWeek"
-        />
-        <IconButton
-          icon="chevron-right"
-          color="primaryText"
-          label={t('history.nextWeek')}
-          isDisabled={weeksBack === 0}
-          onPress={() => setWeeksBack(weeksBack - 1)}
-          testID="history.nextWeek"
-        />
+        <IconButton icon="chevron-left" color="primaryText" {...startButton} />
+        <IconButton icon="chevron-right" color="primaryText" {...endButton} />
       </View>
       <WeekBars
         week={week}

@@ -1,4 +1,4 @@
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -6,6 +6,7 @@ import {useLocalizer} from '../../contexts/StoreContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {RADIUS, SPACING} from '../../styles/metrics';
 import {IconButton} from '../buttons/IconButton';
+import {FormScrollView} from '../layout/FormScrollView';
 import {Heading} from '../text/Text';
 
 const ENTRANCE_DURATION_MS = 150;
@@ -28,6 +29,20 @@ export function BaseDialog({
   const insets = useSafeAreaInsets();
   // react-native-modal replaces a duration of 0 with its default.
   const duration = isMotionReduced ? 1 : ENTRANCE_DURATION_MS;
+
+  const header = (
+    <View style={styles.header}>
+      <Heading variant="title">{title}</Heading>
+      <IconButton
+        icon="close"
+        surface="inset"
+        color="primaryText"
+        label={t('common.close')}
+        onPress={onClose}
+        testID="dialog.close"
+      />
+    </View>
+  );
 
   return (
     <Modal
@@ -55,27 +70,19 @@ export function BaseDialog({
               marginBottom: insets.bottom + SPACING.sm,
             },
           ]}>
-          <View style={styles.header}>
-            <Heading variant="title">{title}</Heading>
-            <IconButton
-              icon="close"
-              surface="inset"
-              color="primaryText"
-              label={t('common.close')}
-              onPress={onClose}
-              testID="dialog.close"
-            />
-          </View>
           {isScrollable ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={!isEdgeToEdge && styles.content}>
-              {children}
-            </ScrollView>
+            // The title and buttons scroll too, so that the keyboard cannot squeeze out the field.
+            <FormScrollView>
+              {header}
+              <View style={!isEdgeToEdge && styles.content}>{children}</View>
+              {footer && <View style={styles.footer}>{footer}</View>}
+            </FormScrollView>
           ) : (
-            children
+            <>
+              {header}
+              {children}
+            </>
           )}
-          {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -96,14 +103,14 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 420,
     borderRadius: RADIUS.card,
-    paddingBottom: SPACING.lg,
+    paddingVertical: SPACING.lg,
   },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: SPACING.sm,
-    padding: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.sm,
   },
   content: {gap: SPACING.md, paddingHorizontal: SPACING.lg},

@@ -14,7 +14,7 @@ const MAX_HERO_CHARACTER_COUNT = 4;
 
 /**
  * The large number of a form, typed or stepped. `range` is `{min, max, step}`. While the text is
- * empty, `placeholderValue` is shown faintly and the steps start from it.
+ * empty, `placeholderValue` is shown and the steps start from it.
  */
 export function NumberField({
   label,
@@ -31,7 +31,10 @@ export function NumberField({
   const {colors, getTextStyle, isDark} = useTheme();
   const {value} = captureValidation(() => parseNumber(text, range));
   const variant = text.length > MAX_HERO_CHARACTER_COUNT ? 'display' : 'hero';
-  const {fontFamily, fontSize} = getTextStyle(variant);
+  const {fontFamily, fontSize} = getTextStyle(
+    variant,
+    text === '' ? 'regular' : 'bold',
+  );
 
   return (
     <View style={styles.field}>

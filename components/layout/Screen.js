@@ -1,11 +1,12 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useLocalizer} from '../../contexts/StoreContext';
 import {MAX_CONTENT_WIDTH, SPACING} from '../../styles/metrics';
 import {IconButton} from '../buttons/IconButton';
 import {Heading} from '../text/Text';
+import {FormScrollView} from './FormScrollView';
 import {Toast} from './Toast';
 
 function FocusedToast() {
@@ -35,12 +36,11 @@ function ScreenFrame({
         {header}
         <View style={styles.fill}>
           {isScrollable ? (
-            <ScrollView
+            <FormScrollView
               key={scrollKey}
-              keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}>
               {children}
-            </ScrollView>
+            </FormScrollView>
           ) : (
             children
           )}

@@ -24,7 +24,8 @@ export function LogList({title, record, date}) {
     return joinPhrases(
       t('log.reachedPage', {page: log.pageAfter}),
       log.date !== date && formatDate(log.date),
-      isEnteredOnItsDate && formatTime(getTimePart(log.createdAt)),
+      isEnteredOnItsDate &&
+        t('log.enteredAt', {time: formatTime(getTimePart(log.createdAt))}),
     );
   }
 

@@ -3,7 +3,7 @@ import {Animated, Easing, StyleSheet, View} from 'react-native';
 
 import {FigureRow} from '../../components/cards/FigureRow';
 import {AppMark} from '../../components/graphics/AppMark';
-import {listSummaryFigures} from '../../components/targets/listSummaryFigures';
+import {listSummaryFigures} from '../../components/targets/pastTargetText';
 import {Heading, Text} from '../../components/text/Text';
 import {useLocalizer} from '../../contexts/StoreContext';
 import {useTheme} from '../../contexts/ThemeContext';

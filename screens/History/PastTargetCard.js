@@ -5,6 +5,7 @@ import {IconButton} from '../../components/buttons/IconButton';
 import {ListCard} from '../../components/lists/ListCard';
 import {ListRow} from '../../components/lists/ListRow';
 import {DeleteTargetDialog} from '../../components/targets/DeleteTargetDialog';
+import {describeTargetDates} from '../../components/targets/pastTargetText';
 import {useLocalizer} from '../../contexts/StoreContext';
 import {summarizePastTarget} from '../../logic/progress/summarizePastTarget';
 import {ReopenDialog} from './ReopenDialog';
@@ -12,18 +13,15 @@ import {ReopenDialog} from './ReopenDialog';
 const STATUS_ICONS = {completed: 'check-decagram', abandoned: 'flag-outline'};
 
 export function PastTargetCard({pastTarget, isReopenable, testID}) {
-  const {t, formatDateRange, formatPages, formatPercent, joinPhrases} =
-    useLocalizer();
+  const localizer = useLocalizer();
+  const {t, formatPages, formatPercent, joinPhrases} = localizer;
   const navigation = useNavigation();
   const [openDialog, setOpenDialog] = useState(null);
   const closeDialog = () => setOpenDialog(null);
   const {target, logCount} = pastTarget;
-  const {lastDate, dayCount, pagesRead, overallPercent} =
-    summarizePastTarget(pastTarget);
-  const dates =
-    dayCount > 0
-      ? formatDateRange(target.startDate, lastDate)
-      : t('history.neverStarted');
+  const summary = summarizePastTarget(pastTarget);
+  const {dayCount, pagesRead, overallPercent} = summary;
+  const dates = describeTargetDates(localizer, target, summary);
   const figures = joinPhrases(
     formatPages(pagesRead),
     t('units.days', {count: dayCount}),

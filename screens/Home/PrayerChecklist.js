@@ -13,8 +13,7 @@ import {useAction} from '../../hooks/useAction';
 import {isSameSlot} from '../../logic/prayers/prayerSlots';
 
 function SlotRow({targetId, slot}) {
-  const {formatPageRange, formatPages, formatSlot, joinPhrases} =
-    useLocalizer();
+  const {t, formatPageRange, formatPages, formatSlot} = useLocalizer();
   const {setSlotChecked} = useCommands();
   const today = useToday();
   const isChecked = useSelector(state =>
@@ -33,7 +32,10 @@ function SlotRow({targetId, slot}) {
       aria-checked={isChecked}
       icon={PRAYER_ICONS[slot.key]}
       title={formatSlot(slot)}
-      subtitle={joinPhrases(formatPageRange(slot), formatPages(slot.pages))}
+      subtitle={t('home.slotPages', {
+        range: formatPageRange(slot),
+        pages: formatPages(slot.pages),
+      })}
       isStruckThrough={isChecked}
       trailing={
         <Icon

@@ -45,10 +45,7 @@ export function LogForm({record, editedLog, initialDate, onSave}) {
   useBackInterception(form.hasTypedText, () => setIsDiscarding(true));
 
   const footer = (
-    <>
-      <ErrorNotice error={saveError} onRetry={submit} />
-      <Button label={t('common.save')} onPress={submit} testID="log.save" />
-    </>
+    <Button label={t('common.save')} onPress={submit} testID="log.save" />
   );
 
   return (
@@ -89,6 +86,7 @@ export function LogForm({record, editedLog, initialDate, onSave}) {
           />
         )}
       </Card>
+      <ErrorNotice error={saveError} onRetry={submit} />
       {outcome.value && (
         <LogPreview
           target={record.target}

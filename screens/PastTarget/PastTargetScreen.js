@@ -1,27 +1,28 @@
 import {useMemo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {SummaryCard} from '../../components/cards/SummaryCard';
 import {DayList} from '../../components/days/DayList';
 import {RecordLoadingState} from '../../components/layout/RecordLoadingState';
 import {StackScreen} from '../../components/layout/Screen';
-import {listSummaryFigures} from '../../components/targets/listSummaryFigures';
+import {
+  describeTargetDates,
+  listSummaryFigures,
+} from '../../components/targets/pastTargetText';
 import {Text} from '../../components/text/Text';
 import {useLocalizer, useSelector, useToday} from '../../contexts/StoreContext';
 import {useTargetRecord} from '../../hooks/useTargetRecord';
 import {calculateProgress} from '../../logic/progress/calculateProgress';
 import {summarizePastTarget} from '../../logic/progress/summarizePastTarget';
-import {SPACING} from '../../styles/metrics';
 
 function PastTargetSummary({pastTarget}) {
   const localizer = useLocalizer();
-  const {t, formatDateRange, formatPercent, formatTargetRange, joinPhrases} =
-    localizer;
+  const {t, formatPageRange, formatPercent, joinPhrases} = localizer;
   const {target} = pastTarget;
   const summary = summarizePastTarget(pastTarget);
   return (
     <SummaryCard figures={listSummaryFigures(localizer, summary)}>
-      <View accessible style={styles.lead} testID="pastTarget.summary">
+      <View accessible testID="pastTarget.summary">
         <Text variant="heading" color="accent" isCentered>
           {joinPhrases(
             t(`history.statuses.${target.status}`),
@@ -29,12 +30,13 @@ function PastTargetSummary({pastTarget}) {
           )}
         </Text>
         <Text color="onSummaryMuted" isCentered>
-          {joinPhrases(
-            formatTargetRange(target),
-            summary.dayCount > 0
-              ? formatDateRange(target.startDate, summary.lastDate)
-              : t('history.neverStarted'),
-          )}
+          {formatPageRange({
+            firstPage: target.startPage,
+            lastPage: target.totalPages,
+          })}
+        </Text>
+        <Text color="onSummaryMuted" isCentered>
+          {describeTargetDates(localizer, target, summary)}
         </Text>
       </View>
     </SummaryCard>
@@ -67,7 +69,3 @@ export function PastTargetScreen({route}) {
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  lead: {gap: SPACING.xs},
-});

@@ -73,37 +73,37 @@ export function SetupScreen({navigation, route}) {
   );
 
   const footer = (
-    <>
-      <ErrorNotice error={error} onRetry={submit} />
-      <ButtonRow>
-        {stepIndex > 0 && (
-          <Button
-            variant="tonal"
-            label={t('common.back')}
-            onPress={() => goToStep(stepIndex - 1)}
-            testID="setup.back"
-          />
-        )}
-        {stepIndex < PREVIEW_INDEX ? (
-          <Button
-            label={t('common.next')}
-            onPress={() => goToStep(stepIndex + 1)}
-            testID="setup.next"
-          />
-        ) : (
-          <Button
-            label={t('common.save')}
-            onPress={replacedRecord ? () => setOpenDialog('replace') : submit}
-            testID="setup.save"
-          />
-        )}
-      </ButtonRow>
-    </>
+    <ButtonRow>
+      {stepIndex > 0 && (
+        <Button
+          variant="tonal"
+          label={t('common.back')}
+          onPress={() => goToStep(stepIndex - 1)}
+          testID="setup.back"
+        />
+      )}
+      {stepIndex < PREVIEW_INDEX ? (
+        <Button
+          label={t('common.next')}
+          onPress={() => goToStep(stepIndex + 1)}
+          testID="setup.next"
+        />
+      ) : (
+        <Button
+          label={t('common.save')}
+          onPress={replacedRecord ? () => setOpenDialog('replace') : submit}
+          testID="setup.save"
+        />
+      )}
+    </ButtonRow>
   );
 
   return (
     <StackScreen title={t('setup.title')} footer={footer} scrollKey={stepIndex}>
       <StepIndicator stepNumber={stepIndex + 1} stepCount={STEPS.length} />
+      {stepIndex === PREVIEW_INDEX && (
+        <ErrorNotice error={error} onRetry={submit} />
+      )}
       <Step
         setup={setup}
         replacedRecord={replacedRecord}

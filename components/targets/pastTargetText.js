@@ -13,3 +13,10 @@ export function listSummaryFigures({t, formatNumber}, summary) {
     {value: formatNumber(dailyAverage), caption: t('captions.dailyAverage')},
   ];
 }
+
+/** A target that was abandoned before its start date has no dates to show. */
+export function describeTargetDates({t, formatDateRange}, target, summary) {
+  return summary.dayCount > 0
+    ? formatDateRange(target.startDate, summary.lastDate)
+    : t('history.neverStarted');
+}
