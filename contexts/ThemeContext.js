@@ -37,11 +37,10 @@ function useIsMotionReduced() {
   return isMotionReduced;
 }
 
-function createPaperTheme({isDark, colors, fontFamilies, isMotionReduced}) {
+function createPaperTheme({isDark, colors, fontFamilies}) {
   const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
     ...baseTheme,
-    animation: {scale: isMotionReduced ? 0 : 1},
     fonts: configureFonts({
       config: {fontFamily: fontFamilies.regular, fontWeight: '400'},
     }),
@@ -55,7 +54,6 @@ function createPaperTheme({isDark, colors, fontFamilies, isMotionReduced}) {
       onSurfaceVariant: colors.textMuted,
       outline: colors.outline,
       error: colors.danger,
-      inverseSurface: colors.toast,
     },
   };
 }

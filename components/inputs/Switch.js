@@ -16,7 +16,9 @@ export function Switch({label, value, onChange, testID}) {
       onPress={() => onChange(!value)}
       style={styles.touchTarget}>
       <PaperSwitch
-        aria-label={label}
+        accessible
+        // The native switch does not translate `aria-label`.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         color={colors.primary}

@@ -20,11 +20,11 @@ export function useRevealRef(message) {
 /** A scroll view that takes taps while the keyboard is open, and reveals its error messages. */
 export function FormScrollView(props) {
   const scrollRef = useRef(null);
-  const contentRef = useRef(null);
   const viewportRef = useRef({offset: 0, height: 0});
 
   const revealView = useCallback(view => {
-    view.measureLayout(contentRef.current, (_x, top, _width, height) => {
+    const contentView = scrollRef.current.getInnerViewRef();
+    view.measureLayout(contentView, (_x, top, _width, height) => {
       const viewport = viewportRef.current;
       const minOffset = top + height + SPACING.sm - viewport.height;
       if (top < viewport.offset || minOffset > viewport.offset) {
@@ -38,7 +38,6 @@ export function FormScrollView(props) {
     <RevealContext value={revealView}>
       <ScrollView
         ref={scrollRef}
-        innerViewRef={contentRef}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={100}
         onScroll={event => {

@@ -51,9 +51,11 @@ export function listSurahStarts() {
  * 'outside'. A juz spans the pages from its first ayah to its last.
  */
 export function listJuzStatuses(startPage, currentPage) {
-  return listJuzStarts().map(({number, page: firstPage}) => {
+  const starts = listJuzStarts();
+  return starts.map(({number, page: firstPage}, index) => {
     const lastPage = findPage(...getJuzMeta(number).last);
-    if (lastPage < startPage) {
+    // A juz that only ends on the start page, where the next one begins, is outside too.
+    if (starts[index + 1]?.page <= startPage) {
       return {number, status: 'outside'};
     }
     if (currentPage >= lastPage) {

@@ -28,20 +28,37 @@ function describeToday({t, joinPhrases}, progress) {
 
 export function TodayCard({progress}) {
   const localizer = useLocalizer();
-  const {t, formatNumber, formatPercent} = localizer;
+  const {t, formatNumber, formatPages, formatPercent} = localizer;
   const {todayTarget, todayActualPages, todayPercent, carriedPages} = progress;
   const isMet = progress.todayPagesLeft === 0;
+  const status = describeToday(localizer, progress);
+  const carryText =
+    carriedPages !== 0 &&
+    t(carriedPages < 0 ? 'home.shortfall' : 'home.excess', {
+      pages: Math.abs(carriedPages),
+    });
+  const label = [
+    t('home.todayTarget'),
+    formatPages(todayTarget),
+    carryText,
+    t('home.readToday', {pages: formatPages(todayActualPages)}),
+    formatPercent(todayPercent),
+    status,
+  ];
 
   return (
-    <Card accessible style={styles.card} testID="home.todayCard">
+    <Card
+      accessible
+      role="group"
+      aria-label={label.filter(Boolean).join(', ')}
+      style={styles.card}
+      testID="home.todayCard">
       <View style={[styles.line, styles.centered]}>
         <Caption weight="semiBold">{t('home.todayTarget')}</Caption>
-        {carriedPages !== 0 && (
+        {carryText && (
           <Badge
             tone={carriedPages < 0 ? 'warning' : 'info'}
-            text={t(carriedPages < 0 ? 'home.shortfall' : 'home.excess', {
-              pages: Math.abs(carriedPages),
-            })}
+            text={carryText}
             testID="home.carriedPages"
           />
         )}
@@ -69,7 +86,7 @@ export function TodayCard({progress}) {
         weight={isMet ? 'semiBold' : 'regular'}
         style={styles.status}
         testID="home.todayStatus">
-        {describeToday(localizer, progress)}
+        {status}
       </Caption>
     </Card>
   );

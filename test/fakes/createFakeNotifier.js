@@ -4,11 +4,12 @@ export const GRANTED_PERMISSION = {
   canScheduleExactAlarms: true,
 };
 
+let lastId = 0;
+
 /** A stateful Notifier. Tests read `scheduled` and change `permission` or `schedulingError`. */
 export function createFakeNotifier(permission) {
   const tapListeners = new Set();
   const deliveryListeners = new Set();
-  let lastId = 0;
 
   const notifier = {
     scheduled: [],
