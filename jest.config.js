@@ -41,7 +41,9 @@ function createPlatformProject(platform) {
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/test/support/setUpScreens.js',
     ],
-    testMatch: ['<rootDir>/test/(acceptance|screens|services)/**/*.test.js'],
+    testMatch: [
+      `<rootDir>/test/(acceptance|screens|services|${platform})/**/*.test.js`,
+    ],
     transform: {
       '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
     },

@@ -5,10 +5,8 @@ import {
   useWindowDimensions,
 } from 'react-native';
 import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  PaperProvider,
+  DefaultTheme,
+  ThemeProvider as PaperThemeProvider,
 } from 'react-native-paper';
 
 import {createTheme} from '../styles/createTheme';
@@ -37,15 +35,23 @@ function useIsMotionReduced() {
   return isMotionReduced;
 }
 
+/**
+ * Paper's text fields use the `bodyLarge` font. Its Babel plugin has no mapping for MD3DarkTheme,
+ * whose import would put the whole library in the bundle.
+ */
 function createPaperTheme({isDark, colors, fontFamilies}) {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...baseTheme,
-    fonts: configureFonts({
-      config: {fontFamily: fontFamilies.regular, fontWeight: '400'},
-    }),
+    ...DefaultTheme,
+    dark: isDark,
+    fonts: {
+      ...DefaultTheme.fonts,
+      bodyLarge: {
+        ...DefaultTheme.fonts.bodyLarge,
+        fontFamily: fontFamilies.regular,
+      },
+    },
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
       background: colors.surface,
@@ -81,7 +87,7 @@ export function ThemeProvider({children}) {
 
   return (
     <ThemeContext value={theme}>
-      <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+      <PaperThemeProvider theme={paperTheme}>{children}</PaperThemeProvider>
     </ThemeContext>
   );
 }

@@ -1,6 +1,7 @@
 // The browser preview's entry. docs/development.md lists its URL parameters.
 import {createRoot} from 'react-dom/client';
 import {StyleSheet, View} from 'react-native';
+import {enableScreens} from 'react-native-screens';
 
 import App from '../App';
 import {createStore} from '../data/store/createStore';
@@ -49,6 +50,8 @@ async function startPreview() {
   const services = await createPreviewServices(parameters);
   const isRightToLeft = services.device.isRightToLeft();
   emulateLayoutDirection(isRightToLeft);
+  // On by default on a phone: it takes inactive screens out of the view and the focus order.
+  enableScreens();
   if (parameters.has('largeText')) {
     emulateLargeText();
   }

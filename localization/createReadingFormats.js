@@ -44,6 +44,13 @@ export function createReadingFormats({
     return t(`prayers.${position}`, {prayer: t(`prayers.${key}`)});
   }
 
+  function formatSlotPages(slot) {
+    return t('prayers.slotPages', {
+      range: formatPageRange(slot),
+      pages: formatPages(slot.pages),
+    });
+  }
+
   /** Names a log by what the reader entered and its date. */
   function formatLog(log) {
     return t(`log.names.${log.inputMode}`, {
@@ -76,6 +83,7 @@ export function createReadingFormats({
     getSurahName,
     formatPosition,
     formatSlot,
+    formatSlotPages,
     formatLog,
     formatError,
   };

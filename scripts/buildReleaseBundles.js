@@ -29,13 +29,14 @@ function buildBundle(platform) {
     'node_modules/hermes-compiler/hermesc',
     HERMESC_PATHS[process.platform],
   );
-  // The same options as React Native's Gradle plugin.
+  // The options of a release build: see android/app/build.gradle and ios/.xcode.env.
   runCommand(process.execPath, [
     'node_modules/react-native/cli.js',
     'bundle',
     `--platform=${platform}`,
     '--dev=false',
-    '--minify=false',
+    '--reset-cache',
+    '--minify=true',
     '--entry-file=index.js',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,

@@ -5,7 +5,8 @@ import {FlatList, StyleSheet, View} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
 import {isDateInRanges, listPausedRanges} from '../../logic/progress/plans';
 import {RADIUS, SPACING} from '../../styles/metrics';
-import {DayHeaderRow, DayRow} from './DayRow';
+import {DayHeaderRow} from './DayColumns';
+import {DayRow} from './DayRow';
 import {WeekChart} from './WeekChart';
 
 /** `header`, the chart, and a virtualized table of a target's days, newest first. */

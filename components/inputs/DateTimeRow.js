@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useServices} from '../../contexts/ServicesContext';
 import {useLocalizer} from '../../contexts/StoreContext';
 import {useTheme} from '../../contexts/ThemeContext';
+import {getLaterDate} from '../../logic/dates/calendarDates';
 import {parseTime, serializeTime} from '../../logic/dates/localTime';
 import {SPACING} from '../../styles/metrics';
 import {ListRow} from '../lists/ListRow';
@@ -68,7 +69,8 @@ export function DateRow({date, range, today, ...props}) {
       value={date}
       valueText={date === today ? t('common.today') : formatDate(date, 'long')}
       minimumValue={range.minDate}
-      maximumValue={range.maxDate}
+      // The native picker throws on an empty range, which a clock set back can produce.
+      maximumValue={getLaterDate(range.minDate, range.maxDate)}
       {...props}
     />
   );

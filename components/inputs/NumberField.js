@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
   input: {
     width: '100%',
     maxWidth: 160,
-    height: 76,
+    minHeight: 76,
     padding: 0,
     borderBottomWidth: 2,
     textAlign: 'center',

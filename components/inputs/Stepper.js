@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 
 import {useLocalizer} from '../../contexts/StoreContext';
 import {SPACING} from '../../styles/metrics';
@@ -9,13 +9,16 @@ import {IconButton} from '../buttons/IconButton';
  * Without a `value`, either button sets the start of the range.
  */
 export function Stepper({label, value, range, onChange, testID, children}) {
-  const {t} = useLocalizer();
-  const changeBy = amount =>
-    onChange(
-      value === undefined
-        ? Math.min(range.max, Math.ceil(range.min))
-        : Math.min(range.max, Math.max(range.min, value + amount)),
-    );
+  const {t, formatNumber} = useLocalizer();
+
+  function changeBy(amount) {
+    const unboundedValue =
+      value === undefined ? Math.ceil(range.min) : value + amount;
+    const newValue = Math.min(range.max, Math.max(range.min, unboundedValue));
+    onChange(newValue);
+    AccessibilityInfo.announceForAccessibility(formatNumber(newValue));
+  }
+
   return (
     <View style={styles.row}>
       <IconButton

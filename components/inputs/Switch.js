@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {Pressable, StyleSheet} from 'react-native';
 import {Switch as PaperSwitch} from 'react-native-paper';
 
@@ -9,18 +10,28 @@ export const SWITCH_WIDTH = 72;
 /** The platform's switch, inside a touch target of full size. */
 export function Switch({label, value, onChange, testID}) {
   const {colors} = useTheme();
+  // Shown while `onChange` saves, or the native switch would spring back until the commit.
+  const [pendingValue, setPendingValue] = useState(null);
+
+  async function changeValue(newValue) {
+    setPendingValue(newValue);
+    await onChange(newValue);
+    setPendingValue(null);
+  }
+
   return (
     <Pressable
       accessible={false}
       tabIndex={-1}
-      onPress={() => onChange(!value)}
+      onPress={() => changeValue(!value)}
       style={styles.touchTarget}>
       <PaperSwitch
         accessible
         // The native switch does not translate `aria-label`.
         accessibilityLabel={label}
-        value={value}
-        onValueChange={onChange}
+        accessibilityState={{checked: value}}
+        value={pendingValue ?? value}
+        onValueChange={changeValue}
         color={colors.primary}
         trackColor={{false: colors.outline, true: colors.switchTrack}}
         ios_backgroundColor={colors.outline}

@@ -1,13 +1,14 @@
-import {StyleSheet, View} from 'react-native';
-import {ActivityIndicator} from 'react-native-paper';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
 import {useLocalizer} from '../../contexts/StoreContext';
+import {useTheme} from '../../contexts/ThemeContext';
 import {SPACING} from '../../styles/metrics';
 import {ErrorNotice} from '../cards/Notice';
 
 /** Stands in for a past target's logs while they load, or after the load failed. */
 export function RecordLoadingState({error, onRetry}) {
   const {t} = useLocalizer();
+  const {colors} = useTheme();
   if (error) {
     return (
       <ErrorNotice error={error} errorCode="loadFailed" onRetry={onRetry} />
@@ -15,7 +16,10 @@ export function RecordLoadingState({error, onRetry}) {
   }
   return (
     <View style={styles.container}>
-      <ActivityIndicator aria-label={t('common.loading')} />
+      <ActivityIndicator
+        accessibilityLabel={t('common.loading')}
+        color={colors.primary}
+      />
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import {useLocalizer, useSelector} from '../../contexts/StoreContext';
+import {useTheme} from '../../contexts/ThemeContext';
 import {splitAcrossPrayers} from '../../logic/prayers/prayerSlots';
 import {ListCard} from '../lists/ListCard';
 import {ListRow} from '../lists/ListRow';
@@ -7,7 +8,9 @@ import {Text} from '../text/Text';
 
 /** The split of a day that has not begun, so its rows have no checkboxes. */
 export function PrayerSplitPreview({title, targetPages, startPosition}) {
-  const {formatPageRange, formatPages, formatSlot} = useLocalizer();
+  const {formatPageRange, formatPages, formatSlot, formatSlotPages} =
+    useLocalizer();
+  const {isLargeText} = useTheme();
   const prayerSlots = useSelector(state => state.prayerSlots);
   const slots = splitAcrossPrayers(targetPages, startPosition, prayerSlots);
   if (slots.length === 0) {
@@ -20,8 +23,12 @@ export function PrayerSplitPreview({title, targetPages, startPosition}) {
           key={slot.endPosition}
           icon={PRAYER_ICONS[slot.key]}
           title={formatSlot(slot)}
-          subtitle={formatPageRange(slot)}
-          trailing={<Text weight="semiBold">{formatPages(slot.pages)}</Text>}
+          subtitle={isLargeText ? formatSlotPages(slot) : formatPageRange(slot)}
+          trailing={
+            !isLargeText && (
+              <Text weight="semiBold">{formatPages(slot.pages)}</Text>
+            )
+          }
         />
       ))}
     </ListCard>

@@ -47,10 +47,15 @@ export function createReminderSynchronizer(services, stateContainer) {
       }
       failedIds = result.failedReminderIds;
     } finally {
-      const otherFailedIds = getState().failedReminderIds.filter(
-        id => !reminderIds.includes(id),
-      );
-      setState({failedReminderIds: [...otherFailedIds, ...failedIds]});
+      const state = getState();
+      const hasFailed = id =>
+        (reminderIds.includes(id)
+          ? failedIds
+          : state.failedReminderIds
+        ).includes(id);
+      setState({
+        failedReminderIds: state.reminders.map(({id}) => id).filter(hasFailed),
+      });
       await cancelUnownedTriggers();
     }
   }

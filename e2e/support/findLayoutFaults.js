@@ -14,7 +14,10 @@ function findLayoutFaults() {
     'button, input, [role="radio"], [role="checkbox"], [role="tab"]',
   );
   for (const control of [...controls].filter(isShown)) {
-    const {width, height} = control.getBoundingClientRect();
+    // A switch lies inside a larger pressable area.
+    const touchTarget =
+      control.role === 'switch' ? control.closest('[tabindex="-1"]') : control;
+    const {width, height} = touchTarget.getBoundingClientRect();
     if (width < MIN_TOUCH_SIZE || height < MIN_TOUCH_SIZE) {
       faults.push(
         `${control.getAttribute('aria-label')} is ${width} by ${height}`,

@@ -1,4 +1,4 @@
-import {getDotPath, safeParse} from 'valibot';
+import {validate} from 'superstruct';
 
 import {ValidationError} from '../ValidationError';
 import {backupSchema} from './backupSchema';
@@ -38,13 +38,18 @@ export function parseBackup(text) {
   if (content.formatVersion > BACKUP_FORMAT_VERSION) {
     throw new ValidationError('backupNewerVersion');
   }
-  const result = safeParse(backupSchema, content, {abortEarly: true});
-  if (!result.success) {
-    const path = getDotPath(result.issues[0]);
-    throw new ValidationError('backupInvalidField', {path});
+  // These options drop unknown keys.
+  const [error, backup] = validate(content, backupSchema, {
+    coerce: true,
+    mask: true,
+  });
+  if (error) {
+    throw new ValidationError('backupInvalidField', {
+      path: error.path.join('.'),
+    });
   }
 
-  const {formatVersion, exportedAt, ...data} = result.output;
+  const {formatVersion, exportedAt, ...data} = backup;
   validateBackupRecords(data);
   const reminders = data.reminders.map(reminder => ({
     ...reminder,

@@ -70,7 +70,7 @@ export function isValidDate(text) {
     return false;
   }
   const {year, month, day} = splitDate(text);
-  return day >= 1 && day <= countDaysInMonth(year, month);
+  return day >= 1 && (day <= 28 || day <= countDaysInMonth(year, month));
 }
 
 /** Returns `date` if it lies from `minDate` through `maxDate`, and throws otherwise. */

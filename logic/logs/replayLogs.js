@@ -1,5 +1,7 @@
 import {ValidationError} from '../ValidationError';
 
+export const INPUT_MODES = ['pageReached', 'pagesRead'];
+
 /**
  * Derives `sequenceNumber`, `pagesRead` and `pageAfter` of each log from its `inputMode` and
  * `inputValue`. A log whose derived fields are already right is returned as the same object.

@@ -14,6 +14,7 @@ import {
 import {calculateUpcomingProgress} from '../progress/calculateProgress';
 import {ValidationError} from '../ValidationError';
 
+export const TARGET_MODES = ['days', 'date', 'pagesPerDay'];
 export const EMPTY_PLAN_FIELDS = {
   plannedDays: null,
   endDate: null,

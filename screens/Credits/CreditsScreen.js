@@ -15,6 +15,7 @@ export function CreditsScreen() {
           {works.map(({name, authors, license}) => (
             <ListRow
               key={name}
+              tabIndex={0}
               title={name}
               subtitle={joinPhrases(authors, license)}
             />

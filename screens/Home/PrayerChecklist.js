@@ -13,7 +13,7 @@ import {useAction} from '../../hooks/useAction';
 import {isSameSlot} from '../../logic/prayers/prayerSlots';
 
 function SlotRow({targetId, slot}) {
-  const {t, formatPageRange, formatPages, formatSlot} = useLocalizer();
+  const {formatSlot, formatSlotPages} = useLocalizer();
   const {setSlotChecked} = useCommands();
   const today = useToday();
   const isChecked = useSelector(state =>
@@ -32,10 +32,7 @@ function SlotRow({targetId, slot}) {
       aria-checked={isChecked}
       icon={PRAYER_ICONS[slot.key]}
       title={formatSlot(slot)}
-      subtitle={t('home.slotPages', {
-        range: formatPageRange(slot),
-        pages: formatPages(slot.pages),
-      })}
+      subtitle={formatSlotPages(slot)}
       isStruckThrough={isChecked}
       trailing={
         <Icon

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {Circle} from 'react-native-progress';
+import Circle from 'react-native-progress/Circle';
 
 import {Text} from '../../components/text/Text';
 import {useLocalizer} from '../../contexts/StoreContext';

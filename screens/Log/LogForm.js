@@ -12,13 +12,11 @@ import {useLocalizer, useToday} from '../../contexts/StoreContext';
 import {useBackInterception} from '../../hooks/useBackInterception';
 import {useCloseScreen} from '../../hooks/useCloseScreen';
 import {useSubmit} from '../../hooks/useSubmit';
-import {getLastPage} from '../../logic/logs/replayLogs';
+import {getLastPage, INPUT_MODES} from '../../logic/logs/replayLogs';
 import {LogDateCard} from './LogDateCard';
 import {LogPreview} from './LogPreview';
 import {SlotShortcuts} from './SlotShortcuts';
 import {useLogForm} from './useLogForm';
-
-const INPUT_MODES = ['pageReached', 'pagesRead'];
 
 export function LogForm({record, editedLog, initialDate, onSave}) {
   const {t, formatNumber} = useLocalizer();

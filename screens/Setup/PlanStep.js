@@ -8,9 +8,8 @@ import {PlanPreviewNotice} from '../../components/targets/PlanPreviewNotice';
 import {Heading} from '../../components/text/Text';
 import {useLocalizer, useToday} from '../../contexts/StoreContext';
 import {getPageAmountRange, PLANNED_DAYS_RANGE} from '../../logic/limits';
-import {getEndDateRange} from '../../logic/targets/targetDraft';
+import {getEndDateRange, TARGET_MODES} from '../../logic/targets/targetDraft';
 
-const MODES = ['days', 'date', 'pagesPerDay'];
 const DAY_SHORTCUTS = [7, 15, 30, 60, 365];
 const PAGE_SHORTCUTS = [1, 2, 5, 10, 20];
 
@@ -43,7 +42,10 @@ export function PlanStep({setup, showsErrors, onNext}) {
       <Heading>{t('setup.planHeading')}</Heading>
       <SegmentedControl
         label={t('setup.planHeading')}
-        options={MODES.map(value => ({value, text: t(`plan.modes.${value}`)}))}
+        options={TARGET_MODES.map(value => ({
+          value,
+          text: t(`plan.modes.${value}`),
+        }))}
         selectedValue={form.mode}
         onSelect={mode => updateSchedule({mode})}
         testID="setup.mode"

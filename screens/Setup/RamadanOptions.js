@@ -37,11 +37,7 @@ export function RamadanOptions({options, onChange}) {
           range={{min: 0, max: period.maxSpareDayCount}}
           onChange={count => onChange({...options, spareDayCount: count})}
           testID="setup.spareDayCount">
-          <Text
-            weight="bold"
-            isCentered
-            aria-live="polite"
-            testID="setup.spareDayCount">
+          <Text weight="bold" isCentered testID="setup.spareDayCount">
             {t('ramadan.spareDays', {count: spareDayCount})}
           </Text>
         </Stepper>

@@ -42,9 +42,8 @@ export function SetupScreen({navigation, route}) {
   const [replacedRecord] = useState(activeRecord);
   const parameters = route.params ?? {};
   const setup = useSetupForm(parameters);
-  const [requestedIndex, setRequestedIndex] = useState(
-    parameters.presetKey ? PREVIEW_INDEX : 0,
-  );
+  const initialIndex = parameters.presetKey ? PREVIEW_INDEX : 0;
+  const [requestedIndex, setRequestedIndex] = useState(initialIndex);
   const [rejectedIndex, setRejectedIndex] = useState(null);
   const [openDialog, setOpenDialog] = useState(null);
   const lastReachableIndex = getLastReachableIndex(setup.validation);
@@ -68,8 +67,10 @@ export function SetupScreen({navigation, route}) {
 
   const {submit, error} = useSubmit(saveTarget);
 
-  useBackInterception(stepIndex > 0 || setup.isEdited, () =>
-    stepIndex > 0 ? goToStep(stepIndex - 1) : setOpenDialog('discard'),
+  // Going back from the step on which Setup opened closes it.
+  useBackInterception(
+    (stepIndex > 0 && stepIndex !== initialIndex) || setup.isEdited,
+    () => (stepIndex > 0 ? goToStep(stepIndex - 1) : setOpenDialog('discard')),
   );
 
   const footer = (

@@ -32,7 +32,8 @@ export function useSetupForm(parameters) {
     });
     return {
       mode: 'days',
-      startDate: startDate === today ? null : startDate,
+      // The Ramadan plan keeps its date past midnight, so that it still ends with the month.
+      startDate: presetKey === 'ramadan' ? startDate : null,
       plannedDaysText: formatNumber(plannedDays),
       ramadanOptions: presetKey === 'ramadan' ? ramadanOptions : null,
     };

@@ -18,7 +18,7 @@ const DATA = createData({
 test('the target card speaks each figure with its meaning', async () => {
   await renderApp({data: DATA});
   expect(getLabel('home.targetCard')).toBe(
-    'Current page 26 of 604, 4.3% complete, Next: Juz 2 · Al-Baqara 177, 578 pages left, 30 days left, 9 Feb estimated finish',
+    'Progress 4.3%, current page 26 of 604, Next: Juz 2 · Al-Baqara 177, 578 pages left, 30 days left, 9 Feb estimated finish',
   );
 });
 
@@ -49,6 +49,12 @@ test('the result of a save is announced', async () => {
   await renderApp({data: DATA});
   await logReading('pagesRead', '4');
   expect(listAnnouncements()).toContain('4 pages logged. Now at page 30.');
+});
+
+test('a stepped value is announced', async () => {
+  await renderApp();
+  await press('home.createTarget', 'setup.next', 'setup.plannedDays.increase');
+  expect(listAnnouncements().at(-1)).toBe('31');
 });
 
 test('the edit and delete buttons name their entry', async () => {

@@ -4,6 +4,7 @@ import {buildLongTarget} from '../../dev/sampleData/buildLongHistory';
 import {buildData, createData, repeatValue, TODAY} from '../support/records';
 import {
   advanceTime,
+  getLabel,
   getText,
   press,
   renderApp,
@@ -59,7 +60,9 @@ test('a forgotten entry added to its day updates that row', async () => {
   await press('history.day.2027-01-09', 'day.addLog');
   typeText('log.inputValue', '8');
   await press('log.save', 'screen.back');
-  expect(getText('history.day.2027-01-09')).toBe('9 Jan108−280%');
+  expect(getLabel('history.day.2027-01-09')).toBe(
+    '9 Jan, Target 10, read 8, difference −2, 80%',
+  );
 });
 
 test('a 3650-day target mounts at most 40 day rows', async () => {

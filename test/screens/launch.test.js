@@ -7,7 +7,7 @@ const mockEvaluatedModules = [];
 jest.mock('react-native-gifted-charts', () =>
   mockEvaluatedModules.push('chart'),
 );
-jest.mock('valibot', () => mockEvaluatedModules.push('valibot'));
+jest.mock('superstruct', () => mockEvaluatedModules.push('superstruct'));
 jest.mock('../../logic/backup/serializeBackup', () =>
   mockEvaluatedModules.push('backup'),
 );

@@ -112,6 +112,15 @@ test('a scheduling failure leaves the reminder saved and marked until a retry su
   expect(getLabel('settings.reminder.0')).toBe('20:00, Every day');
 });
 
+test('deleting the reminder that failed clears the failure notice', async () => {
+  const {notifier} = await openSettings();
+  notifier.schedulingError = new Error('Alarm service unavailable');
+  await press('settings.addReminder', 'dialog.confirm');
+  notifier.schedulingError = null;
+  await press('settings.reminder.1', 'reminder.delete');
+  expect(screen.queryByTestId('settings.schedulingFailed')).toBeNull();
+});
+
 test('exact timing is offered where the phone withholds it', async () => {
   const {notifier} = await openSettings({
     permission: {canScheduleExactAlarms: false},

@@ -37,6 +37,13 @@ test('an enabled slot takes its share of the split', async () => {
   );
 });
 
+test('a switch whose save fails returns to its stored value', async () => {
+  const {repository} = await openSettings();
+  repository.failNextTransaction(new Error('database or disk is full'));
+  await setSlotEnabled('subuh.before', true);
+  expect(screen.getByTestId('settings.slot.subuh.before')).not.toBeChecked();
+});
+
 test('with no slot enabled the split is hidden', async () => {
   await openSettings();
   for (const key of PRAYER_KEYS) {

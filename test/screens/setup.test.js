@@ -62,6 +62,12 @@ test('going back steps through Setup without losing input', async () => {
   expect(screen.getByTestId('setup.startPage')).toHaveDisplayValue('305');
 });
 
+test('going back from a quick start plan closes Setup', async () => {
+  await renderApp();
+  await press('home.quickStart.month', 'screen.back');
+  expect(screen.getByText('No active target')).toBeOnTheScreen();
+});
+
 test('leaving with typed input asks first', async () => {
   await renderApp();
   await press('home.createTarget');

@@ -111,7 +111,11 @@ test('resuming a target that was paused while overdue asks for a new date', asyn
 test('a paused day reads "Paused" in History', async () => {
   await pauseForSevenDays(THREE_DAYS_MET);
   await press('tabs.history');
-  expect(getText('history.day.2027-01-14')).toContain('Paused');
+  expect(
+    screen.getByTestId('history.dayFigures.2027-01-14', {
+      includeHiddenElements: true,
+    }),
+  ).toHaveTextContent(/Paused/);
 });
 
 test('the juz grid names the status of each juz', async () => {
