@@ -15,6 +15,8 @@ import {useLocalizer, useSelector} from './StoreContext';
 
 // With less width than this per unit of font scale, columns become stacked rows.
 const MIN_COLUMN_LAYOUT_WIDTH = 290;
+// With less than this, the day table uses smaller figures.
+const MIN_REGULAR_LAYOUT_WIDTH = 345;
 
 const ThemeContext = createContext(null);
 
@@ -74,14 +76,16 @@ export function ThemeProvider({children}) {
   const isDark =
     (appearance === 'system' ? systemScheme : appearance) === 'dark';
   const isLargeText = width / fontScale < MIN_COLUMN_LAYOUT_WIDTH;
+  const isCompact = width / fontScale < MIN_REGULAR_LAYOUT_WIDTH;
 
   const theme = useMemo(
     () => ({
       ...createTheme({isDark, script, isRightToLeft: device.isRightToLeft()}),
+      isCompact,
       isLargeText,
       isMotionReduced,
     }),
-    [device, isDark, isLargeText, isMotionReduced, script],
+    [device, isCompact, isDark, isLargeText, isMotionReduced, script],
   );
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
 

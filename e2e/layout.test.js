@@ -6,19 +6,19 @@ const {locate, openBlankPage} = require('./support/preview');
 const NARROW_PHONE = {width: 320, height: 640};
 
 // Indonesian has the longest words of the three languages.
-test.each(Object.keys(SCREEN_STATES))(
-  '%s fits 320 points in Indonesian with large text',
-  async name => {
-    const page = await openBlankPage(NARROW_PHONE);
-    await openScreenState(
-      page,
-      process.env.PREVIEW_URL,
-      name,
-      '&language=id&largeText',
-    );
-    expect(await page.evaluate(findLayoutFaults)).toEqual([]);
-  },
-);
+describe.each([
+  ['normal', '&language=id'],
+  ['large', '&language=id&largeText'],
+])('at 320 points with %s text', (_, parameters) => {
+  test.each(Object.keys(SCREEN_STATES))(
+    '%s has no clipped word and no small control',
+    async name => {
+      const page = await openBlankPage(NARROW_PHONE);
+      await openScreenState(page, process.env.PREVIEW_URL, name, parameters);
+      expect(await page.evaluate(findLayoutFaults)).toEqual([]);
+    },
+  );
+});
 
 test('an error below the visible area scrolls into sight', async () => {
   const page = await openBlankPage(NARROW_PHONE);

@@ -40,13 +40,13 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE + 2,
     borderRadius: RADIUS.control,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,
   },
   content: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.sm,
+    gap: SPACING.xs,
   },
 });

@@ -27,7 +27,7 @@ export const DayRow = memo(function DayRow({summary, isPaused, onPress}) {
     formatPercent,
     formatSignedNumber,
   } = useLocalizer();
-  const {colors, isLargeText} = useTheme();
+  const {colors, isCompact, isLargeText} = useTheme();
   const today = useToday();
   const {date, targetPages, actualPages, difference, percent} = summary;
   const isToday = date === today;
@@ -82,7 +82,9 @@ export const DayRow = memo(function DayRow({summary, isPaused, onPress}) {
         <FigureColumns testID={`history.dayFigures.${date}`}>
           {cells.map(({text, span, ...textProps}, index) => (
             <FigureCell key={index} span={span}>
-              <Text {...textProps}>{text}</Text>
+              <Text variant={isCompact ? 'caption' : 'body'} {...textProps}>
+                {text}
+              </Text>
             </FigureCell>
           ))}
         </FigureColumns>

@@ -15,7 +15,10 @@ export function ChipGroup({
 }) {
   const {colors} = useTheme();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, isFullWidth && styles.tightGroup]}>
       {options.map(option => {
         const isSelected = option.value === selectedValue;
         return (
@@ -53,14 +56,15 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.sm,
   },
-  growing: {flexGrow: 1},
   chip: {
     minHeight: MIN_TOUCH_SIZE,
-    minWidth: MIN_TOUCH_SIZE + SPACING.xs,
+    minWidth: MIN_TOUCH_SIZE,
     maxWidth: '100%',
     borderWidth: 1,
     borderRadius: RADIUS.control,
     justifyContent: 'center',
     paddingHorizontal: SPACING.md,
   },
+  tightGroup: {gap: SPACING.xs},
+  growing: {flexGrow: 1, paddingHorizontal: SPACING.xs},
 });

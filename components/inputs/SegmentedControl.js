@@ -35,6 +35,7 @@ export function SegmentedControl({
             onPress={() => onSelect(value)}
             style={[
               styles.segment,
+              !isLargeText && styles.column,
               {borderColor: colors.tonal},
               isSelected && {backgroundColor: colors.selectedSegment},
             ]}>
@@ -54,14 +55,13 @@ export function SegmentedControl({
 const styles = StyleSheet.create({
   track: {borderRadius: RADIUS.card},
   row: {flexDirection: 'row'},
+  column: {flex: 1},
   // The border draws the track's padding inside the touch target.
   segment: {
-    flexGrow: 1,
-    flexShrink: 1,
     minHeight: MIN_TOUCH_SIZE + 2,
     borderWidth: SPACING.xs,
     borderRadius: RADIUS.card,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: 2,
   },
 });

@@ -51,5 +51,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     pointerEvents: 'box-none',
   },
-  message: {flexGrow: 1, padding: SPACING.sm, pointerEvents: 'none'},
+  message: {
+    flexGrow: 1,
+    flexBasis: 170,
+    padding: SPACING.sm,
+    pointerEvents: 'none',
+  },
 });

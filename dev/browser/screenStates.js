@@ -181,6 +181,7 @@ const SCREEN_STATES = {
     'tabs.history',
     {scrollTo: 'history.day.2027-01-07'},
   ],
+  'history-overdue': ['longOverdue', 'history.chart', 'tabs.history'],
   'history-empty': ['empty', 'history.empty', 'tabs.history'],
   'history-not-started': ['notStarted', 'history.notStarted', 'tabs.history'],
   'history-past': [

@@ -120,6 +120,7 @@ const SCENARIOS = {
   }),
   overdue: () =>
     buildActive(buildMonthTarget(repeatValue(18, 30)), '2027-01-31'),
+  longOverdue: () => buildActive(buildMonthTarget([20.5], {plannedDays: 3})),
   lastPages: () =>
     buildActive(buildMonthTarget([...repeatValue(21, 28), 11]), '2027-01-29'),
   ramadanLastPages: () =>

@@ -25,6 +25,7 @@ function NumberCard({shortcuts, selectedValue, ...fieldProps}) {
           .filter(value => value <= range.max)
           .map(value => ({value, text: formatNumber(value)}))}
         selectedValue={selectedValue}
+        isFullWidth
         onSelect={value => onChangeText(formatNumber(value))}
       />
     </Card>
