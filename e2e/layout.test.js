@@ -20,7 +20,7 @@ describe.each([
   );
 });
 
-test('an error below the visible area scrolls into sight', async () => {
+test('an error below the visible area scrolls into view', async () => {
   const page = await openBlankPage(NARROW_PHONE);
   await openScreenState(
     page,

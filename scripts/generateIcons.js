@@ -1,9 +1,9 @@
 // Renders the launcher, notification and launch-screen PNGs of both phone projects from assets/artwork.
-// Usage: node scripts/generateIcons.js <path of a Chromium executable>
 
 const {readFileSync} = require('fs');
 const path = require('path');
-const {chromium} = require('playwright-core');
+
+const {launchChromium} = require('../dev/browser/launchChromium');
 
 const ROOT_DIRECTORY = path.join(__dirname, '..');
 const ANDROID_DIRECTORY = 'android/app/src/main/res';
@@ -126,8 +126,8 @@ async function renderImage(page, image) {
   });
 }
 
-async function generateIcons(executablePath) {
-  const browser = await chromium.launch({executablePath});
+async function generateIcons() {
+  const browser = await launchChromium();
   try {
     const page = await browser.newPage();
     for (const image of [
@@ -142,10 +142,4 @@ async function generateIcons(executablePath) {
   }
 }
 
-const [chromiumPath] = process.argv.slice(2);
-if (chromiumPath) {
-  generateIcons(chromiumPath);
-} else {
-  console.error('Usage: node scripts/generateIcons.js <chromium executable>');
-  process.exitCode = 1;
-}
+generateIcons();

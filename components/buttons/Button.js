@@ -10,7 +10,6 @@ const VARIANTS = {
   primary: {surface: 'primary', content: 'onPrimary'},
   tonal: {surface: 'tonal', content: 'primaryText'},
   danger: {surface: 'danger', content: 'onDanger'},
-  plain: {content: 'primaryText'},
   accent: {surface: 'accent', content: 'onAccent'},
   summaryTonal: {surface: 'summaryRaised', content: 'onSummary'},
   summaryPlain: {content: 'onSummaryMuted'},

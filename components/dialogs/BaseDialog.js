@@ -71,7 +71,7 @@ export function BaseDialog({
             },
           ]}>
           {isScrollable ? (
-            // The title and buttons scroll too, so that the keyboard cannot squeeze out the field.
+            // The title and buttons scroll too, so that the field stays visible above the keyboard.
             <FormScrollView>
               {header}
               <View style={!isEdgeToEdge && styles.content}>{children}</View>

@@ -10,7 +10,7 @@ export const SWITCH_WIDTH = 72;
 /** The platform's switch, inside a touch target of full size. */
 export function Switch({label, value, onChange, testID}) {
   const {colors} = useTheme();
-  // Shown while `onChange` saves, or the native switch would spring back until the commit.
+  // Shown while `onChange` saves, or the native switch would revert until the commit.
   const [pendingValue, setPendingValue] = useState(null);
 
   async function changeValue(newValue) {

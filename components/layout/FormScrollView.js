@@ -5,7 +5,7 @@ import {SPACING} from '../../styles/metrics';
 
 const RevealContext = createContext(null);
 
-/** Returns a ref for a view that scrolls into sight each time `message` changes to some text. */
+/** Returns a ref for a view that scrolls into view each time `message` changes to some text. */
 export function useRevealRef(message) {
   const revealView = useContext(RevealContext);
   const viewRef = useRef(null);

@@ -5,7 +5,7 @@ import {useTheme} from '../../contexts/ThemeContext';
 import {SPACING} from '../../styles/metrics';
 import {ErrorNotice} from '../cards/Notice';
 
-/** Stands in for a past target's logs while they load, or after the load failed. */
+/** Replaces a past target's logs while they load, or after the load failed. */
 export function RecordLoadingState({error, onRetry}) {
   const {t} = useLocalizer();
   const {colors} = useTheme();

@@ -6,7 +6,7 @@ import {Icon} from '../graphics/Icon';
 import {useRevealRef} from '../layout/FormScrollView';
 import {Text} from './Text';
 
-/** The message under a field. It scrolls into sight, and a screen reader speaks it. */
+/** The message under a field. It scrolls into view, and a screen reader speaks it. */
 export function ErrorText({message, testID}) {
   const revealRef = useRevealRef(message);
   useAnnouncement(message);

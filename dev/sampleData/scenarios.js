@@ -90,7 +90,6 @@ const SCENARIOS = {
   notStarted: () =>
     buildActive(buildRecord({startDate: '2027-02-08', plannedDays: 29})),
   onTrack: () => buildActive(buildMonthTarget(ON_TRACK_PAGES)),
-  met: () => buildActive(buildMonthTarget([...ON_TRACK_PAGES, 20])),
   excess: () => buildActive(buildMonthTarget([...ON_TRACK_PAGES.slice(1), 50])),
   shortfall: () => ({
     data: buildData([buildShortfallTarget()], {

@@ -1,6 +1,6 @@
 import {toAsciiDigits} from '../input/parseNumber';
 
-/** Folds the spellings of a name together: "Al-Faatihah" and "al fatiha" give the same text. */
+/** Maps the spellings of a name to one form: "Al-Faatihah" and "al fatiha" give the same text. */
 function normalizeName(text) {
   return toAsciiDigits(text)
     .toLowerCase()

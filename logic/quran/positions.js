@@ -1,7 +1,7 @@
 // Juz, surah and ayah by page, for the 604-page Madani layout of 1405 AH.
 import {findJuz, findPage, getJuzMeta, getPageMeta} from 'quran-meta/hafs';
 
-export const MADANI_PAGE_COUNT = 604;
+const MADANI_PAGE_COUNT = 604;
 const JUZ_COUNT = 30;
 const SURAH_COUNT = 114;
 
