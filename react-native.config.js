@@ -1,3 +1,3 @@
 module.exports = {
-  assets: ['./assets/fonts'],
+  assets: ['./assets/fonts', './assets/licenses'],
 };

@@ -22,6 +22,13 @@ export function createReadingFormats({
       : t('units.pageRange', {firstPage, lastPage});
   }
 
+  /** A target that includes a carry holds for today only. */
+  function formatDailyTarget({dailyTarget, carriedPages}) {
+    return t(carriedPages === 0 ? 'plan.pagesADay' : 'plan.pagesToday', {
+      pages: formatPages(dailyTarget),
+    });
+  }
+
   function getSurahName(surah) {
     return catalog.quran.surahNames[surah - 1];
   }
@@ -80,6 +87,7 @@ export function createReadingFormats({
     joinPhrases,
     formatPages,
     formatPageRange,
+    formatDailyTarget,
     getSurahName,
     formatPosition,
     formatSlot,

@@ -13,7 +13,7 @@ export function ChipGroup({
   onSelect,
   isFullWidth = false,
 }) {
-  const {colors} = useTheme();
+  const {colors, isLargeText} = useTheme();
   return (
     <View
       role="radiogroup"
@@ -32,6 +32,7 @@ export function ChipGroup({
             style={[
               styles.chip,
               isFullWidth && styles.growing,
+              isFullWidth && !isLargeText && styles.equalWidth,
               {borderColor: isSelected ? colors.primary : colors.tonal},
               isSelected && {backgroundColor: colors.primary},
             ]}>
@@ -65,6 +66,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: SPACING.md,
   },
+  equalWidth: {flexBasis: 0},
   tightGroup: {gap: SPACING.xs},
   growing: {flexGrow: 1, paddingHorizontal: SPACING.xs},
 });

@@ -13,7 +13,7 @@ import {EndDateDialog} from './EndDateDialog';
 
 /** Offers the ways to resume a paused target. If no kept date lies ahead, it asks for a new one. */
 export function ResumeDialog({record, onClose}) {
-  const {t, formatDate, formatPages, joinPhrases} = useLocalizer();
+  const {t, formatDailyTarget, formatDate, joinPhrases} = useLocalizer();
   const {changePlan} = useCommands();
   const showToast = useShowToast();
   const today = useToday();
@@ -34,10 +34,10 @@ export function ResumeDialog({record, onClose}) {
     options.find(option => option.kind === selectedKind) ?? options.at(-1);
 
   function describeChange(change) {
-    const {dailyTarget, endDate} = previewPlanChange(record, change, today);
+    const preview = previewPlanChange(record, change, today);
     return joinPhrases(
-      t('plan.pagesADay', {pages: formatPages(dailyTarget)}),
-      t('resume.until', {date: formatDate(endDate)}),
+      formatDailyTarget(preview),
+      t('resume.until', {date: formatDate(preview.endDate)}),
     );
   }
 

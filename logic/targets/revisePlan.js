@@ -11,11 +11,7 @@ import {
   calculateUpcomingProgress,
 } from '../progress/calculateProgress';
 import {getPlanOn} from '../progress/plans';
-import {
-  EMPTY_PLAN_FIELDS,
-  getEarlyFinishDate,
-  getEndDateRange,
-} from './targetDraft';
+import {EMPTY_PLAN_FIELDS, getEndDateRange, summarizePlan} from './targetDraft';
 
 export function createEndDateChange(endDate) {
   return {mode: 'date', endDate, pagesPerDay: null};
@@ -81,12 +77,7 @@ export function revisePlan(record, change, today, revisionId) {
 /** Returns the daily target and end date that `change` would give. */
 export function previewPlanChange(record, change, today) {
   const revisedRecord = revisePlan(record, change, today, null);
-  const progress = calculateUpcomingProgress(revisedRecord, today);
-  return {
-    dailyTarget: progress.todayTarget,
-    endDate: progress.endDate,
-    earlyFinishDate: getEarlyFinishDate(progress),
-  };
+  return summarizePlan(calculateUpcomingProgress(revisedRecord, today));
 }
 
 /** Returns the current end date or, without one ahead, the date that the original pace reaches. */

@@ -48,16 +48,20 @@ export function validateTargetFields(draft) {
   }
 }
 
-/**
- * A daily target is at least half a page, so a long plan can run out of pages before its end
- * date. Returns the date on which it does, or null.
- */
-export function getEarlyFinishDate(progress) {
+/** Returns the figures that a plan shows before it is saved, from its `progress`. */
+export function summarizePlan(progress) {
   const {pagesRemaining, todayActualPages, daysRemaining, endDate} = progress;
+  // A daily target is at least half a page, so a long plan can run out of pages early.
   const maxDayCount = (pagesRemaining + todayActualPages) / PAGE_STEP;
-  return maxDayCount < daysRemaining
-    ? addDays(endDate, maxDayCount - daysRemaining)
-    : null;
+  return {
+    dailyTarget: progress.todayTarget,
+    carriedPages: progress.carriedPages,
+    endDate,
+    earlyFinishDate:
+      maxDayCount < daysRemaining
+        ? addDays(endDate, maxDayCount - daysRemaining)
+        : null,
+  };
 }
 
 /** Validates a draft that would be saved today, and returns the figures of its preview. */
@@ -65,16 +69,10 @@ export function previewDraft(draft, today) {
   validateDate(draft.startDate, getStartDateRange(today));
   validateTargetFields(draft);
   const record = {target: draft, revisions: [], logs: []};
-  const progress = calculateUpcomingProgress(record, today);
-  const {endDate} = progress;
+  const summary = summarizePlan(calculateUpcomingProgress(record, today));
+  const {endDate} = summary;
   if (endDate < today) {
     throw new ValidationError('planAlreadyEnded', {endDate});
   }
-  return {
-    dailyTarget: progress.todayTarget,
-    carriedPages: progress.carriedPages,
-    endDate,
-    dayCount: countDays(draft.startDate, endDate),
-    earlyFinishDate: getEarlyFinishDate(progress),
-  };
+  return {...summary, dayCount: countDays(draft.startDate, endDate)};
 }

@@ -50,6 +50,18 @@ test('a new finish date shows its daily target before saving', async () => {
   expect(getText('detail.preview')).toContain('57.5 pages a day');
 });
 
+test("an unchanged pace previews its shortfall as today's target only", async () => {
+  await renderApp({
+    data: createData({
+      startDate: '2027-01-10',
+      pagesPerDay: 10,
+      dailyPages: [6],
+    }),
+  });
+  await press('home.targetCard', 'detail.changePagesPerDay');
+  expect(getText('detail.preview')).toContain('14 pages today');
+});
+
 test('an invalid pace is rejected and keeps the dialog open', async () => {
   await renderApp({data: THREE_DAYS_MET});
   await press('home.targetCard', 'detail.changePagesPerDay');
