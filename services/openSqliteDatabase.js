@@ -15,6 +15,9 @@ export async function openSqliteDatabase() {
   try {
     // SQLite ignores this pragma inside a transaction.
     await connection.execute('PRAGMA foreign_keys = ON');
+    // A large statement, as in an import, needs temporary storage, and Android may offer SQLite no
+    // writable temporary directory.
+    await connection.execute('PRAGMA temp_store = MEMORY');
   } catch (error) {
     connection.close();
     throw error;

@@ -37,6 +37,14 @@ test('enables foreign keys', async () => {
   ).toEqual([{foreign_keys: 1}]);
 });
 
+test('keeps temporary storage in memory', async () => {
+  const database = await openSqliteDatabase();
+
+  expect(
+    await database.runTransaction(execute => execute('PRAGMA temp_store')),
+  ).toEqual([{temp_store: 2}]);
+});
+
 test('binds parameters and commits', async () => {
   const database = await openDatabaseWithTables();
 
