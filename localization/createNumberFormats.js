@@ -1,4 +1,5 @@
-const ARABIC_INDIC_DIGITS = '٠١٢٣٤٥٦٧٨٩';
+import {ARABIC_INDIC_DIGITS} from '../logic/input/parseNumber';
+
 const ARABIC_LETTER_MARK = '\u061c';
 const LEFT_TO_RIGHT_MARK = '\u200e';
 
@@ -20,10 +21,10 @@ export function createNumberFormats({
   }
 
   // In right-to-left text, the mark keeps a sign on the side where each digit style has it.
-  const rightToLeftMark = usesArabicIndicDigits
+  const digitStyleMark = usesArabicIndicDigits
     ? ARABIC_LETTER_MARK
     : LEFT_TO_RIGHT_MARK;
-  const directionMark = isRightToLeft ? rightToLeftMark : '';
+  const directionMark = isRightToLeft ? digitStyleMark : '';
 
   function formatSignedNumber(value) {
     if (value === 0) {

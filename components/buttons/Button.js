@@ -16,13 +16,13 @@ const VARIANTS = {
   disabled: {surface: 'disabledSurface', content: 'outline'},
 };
 
-export function Button({label, icon, variant = 'primary', style, ...props}) {
+export function Button({label, icon, variant = 'primary', ...props}) {
   const {colors} = useTheme();
   const {surface, content} = VARIANTS[props.isDisabled ? 'disabled' : variant];
   return (
     <BaseButton
       label={label}
-      style={[styles.button, {backgroundColor: colors[surface]}, style]}
+      style={[styles.button, {backgroundColor: colors[surface]}]}
       {...props}>
       <View style={styles.content}>
         {icon && <Icon name={icon} color={content} size={20} />}

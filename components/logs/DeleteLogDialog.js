@@ -1,7 +1,6 @@
 import {useState} from 'react';
 
 import {useCommands, useLocalizer} from '../../contexts/StoreContext';
-import {useShowToast} from '../../contexts/ToastContext';
 import {removeLog} from '../../logic/logs/changeLogs';
 import {getLastPage} from '../../logic/logs/replayLogs';
 import {ConfirmDialog} from '../dialogs/ConfirmDialog';
@@ -24,14 +23,8 @@ export function DeleteLogDialog({record, log, onClose}) {
   const localizer = useLocalizer();
   const {t} = localizer;
   const {deleteLog} = useCommands();
-  const showToast = useShowToast();
   // Calculated once, because `record` loses the log before the dialog closes.
   const [message] = useState(() => describeDeletion(localizer, record, log));
-
-  async function deleteAndNotify() {
-    await deleteLog(log.id);
-    showToast({message: t('deleteLog.done')});
-  }
 
   return (
     <ConfirmDialog
@@ -39,7 +32,8 @@ export function DeleteLogDialog({record, log, onClose}) {
       message={message}
       confirmLabel={t('common.delete')}
       isDestructive
-      onConfirm={deleteAndNotify}
+      successMessage={t('deleteLog.done')}
+      onConfirm={() => deleteLog(log.id)}
       onClose={onClose}
     />
   );

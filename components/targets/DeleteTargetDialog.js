@@ -1,5 +1,4 @@
 import {useCommands, useLocalizer} from '../../contexts/StoreContext';
-import {useShowToast} from '../../contexts/ToastContext';
 import {ConfirmDialog} from '../dialogs/ConfirmDialog';
 
 export function DeleteTargetDialog({
@@ -11,7 +10,6 @@ export function DeleteTargetDialog({
 }) {
   const {t, formatPages} = useLocalizer();
   const {deleteTarget} = useCommands();
-  const showToast = useShowToast();
   const message =
     logCount === 0
       ? t('deleteTarget.emptyMessage')
@@ -20,9 +18,8 @@ export function DeleteTargetDialog({
           pages: formatPages(pagesRead),
         });
 
-  async function deleteAndNotify() {
+  async function confirmDeletion() {
     await deleteTarget(targetId);
-    showToast({message: t('deleteTarget.done')});
     onDeleted?.();
   }
 
@@ -32,7 +29,8 @@ export function DeleteTargetDialog({
       message={message}
       confirmLabel={t('common.delete')}
       isDestructive
-      onConfirm={deleteAndNotify}
+      successMessage={t('deleteTarget.done')}
+      onConfirm={confirmDeletion}
       onClose={onClose}
     />
   );

@@ -2,7 +2,6 @@ import {useState} from 'react';
 import {View} from 'react-native';
 
 import {useCommands, useLocalizer, useToday} from '../../contexts/StoreContext';
-import {useShowToast} from '../../contexts/ToastContext';
 import {
   listResumeOptions,
   previewPlanChange,
@@ -15,7 +14,6 @@ import {EndDateDialog} from './EndDateDialog';
 export function ResumeDialog({record, onClose}) {
   const {t, formatDailyTarget, formatDate, joinPhrases} = useLocalizer();
   const {changePlan} = useCommands();
-  const showToast = useShowToast();
   const today = useToday();
   const options = listResumeOptions(record, today);
   const [selectedKind, setSelectedKind] = useState(null);
@@ -41,17 +39,13 @@ export function ResumeDialog({record, onClose}) {
     );
   }
 
-  async function resumeTarget() {
-    await changePlan(selectedOption.change);
-    showToast({message: t('resume.done')});
-  }
-
   return (
     <ConfirmDialog
       title={t('resume.title')}
       confirmLabel={t('resume.confirm')}
       isEdgeToEdge
-      onConfirm={resumeTarget}
+      successMessage={t('resume.done')}
+      onConfirm={() => changePlan(selectedOption.change)}
       onClose={onClose}>
       <View role="radiogroup" aria-label={t('resume.title')}>
         {options.map(option => (

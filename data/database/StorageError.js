@@ -1,4 +1,4 @@
-/** The database is unusable. `code` is 'openFailed', 'migrationFailed' or 'newerSchema'. */
+/** The database is unusable. `code` is 'migrationFailed' or 'newerSchema'. */
 export class StorageError extends Error {
   constructor(code, message) {
     super(message);

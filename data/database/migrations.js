@@ -1,5 +1,5 @@
 // Migration N takes the schema from version N - 1 to N. A released migration never changes.
-const createInitialSchema = [
+const INITIAL_SCHEMA = [
   `CREATE TABLE targets (
     creation_order INTEGER PRIMARY KEY,
     id TEXT NOT NULL UNIQUE,
@@ -92,4 +92,4 @@ const createInitialSchema = [
   ) STRICT`,
 ];
 
-export const MIGRATIONS = [createInitialSchema];
+export const MIGRATIONS = [INITIAL_SCHEMA];

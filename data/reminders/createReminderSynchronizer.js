@@ -48,13 +48,14 @@ export function createReminderSynchronizer(services, stateContainer) {
       failedIds = result.failedReminderIds;
     } finally {
       const state = getState();
-      const hasFailed = id =>
-        (reminderIds.includes(id)
-          ? failedIds
-          : state.failedReminderIds
-        ).includes(id);
+      const otherFailedIds = state.failedReminderIds.filter(
+        id => !reminderIds.includes(id),
+      );
+      const storedIds = state.reminders.map(reminder => reminder.id);
       setState({
-        failedReminderIds: state.reminders.map(({id}) => id).filter(hasFailed),
+        failedReminderIds: [...otherFailedIds, ...failedIds].filter(id =>
+          storedIds.includes(id),
+        ),
       });
       await cancelUnownedTriggers();
     }

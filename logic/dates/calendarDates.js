@@ -4,7 +4,7 @@ import moment from 'moment';
 
 import {ValidationError} from '../ValidationError';
 
-const MILLISECONDS_PER_DAY = 86400000;
+export const MILLISECONDS_PER_DAY = 86400000;
 
 export function addDays(date, dayCount) {
   return moment.utc(date).add(dayCount, 'days').toISOString().slice(0, 10);

@@ -2,10 +2,9 @@
 // parameter because Hermes caches the zone of `Date` until the process restarts.
 import moment from 'moment';
 
-import {addDays} from './calendarDates';
+import {addDays, MILLISECONDS_PER_DAY} from './calendarDates';
 
 const MILLISECONDS_PER_MINUTE = 60000;
-const MILLISECONDS_PER_DAY = 86400000;
 const formattersByTimeZone = new Map();
 
 function getFormatter(timeZone) {

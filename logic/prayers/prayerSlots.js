@@ -1,4 +1,5 @@
 import {PAGE_STEP} from '../limits';
+import {getPageRange} from '../pages';
 
 export const PRAYER_KEYS = ['subuh', 'dzuhur', 'ashar', 'maghrib', 'isya'];
 export const SLOT_POSITIONS = ['before', 'after'];
@@ -17,14 +18,6 @@ export function isSameSlot(firstSlot, secondSlot) {
     firstSlot.key === secondSlot.key &&
     firstSlot.position === secondSlot.position
   );
-}
-
-/** Returns the printed pages that a reader touches between two positions, such as 4.5 and 9. */
-export function getPageRange(startPosition, endPosition) {
-  return {
-    firstPage: Math.floor(startPosition) + 1,
-    lastPage: Math.ceil(endPosition),
-  };
 }
 
 /**

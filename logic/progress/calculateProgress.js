@@ -79,7 +79,7 @@ export function calculateUpcomingProgress(record, today) {
 
 export function calculateOriginalDailyTarget(target) {
   return calculateProgress({
-    target: {...target, status: 'active'},
+    target,
     revisions: [],
     logs: [],
     today: target.startDate,

@@ -25,11 +25,6 @@ export function getPagePosition(page, totalPages) {
   return {juz: findJuz(surah, ayah), surah, ayah};
 }
 
-/** Returns the first page that is not fully read. */
-export function getNextPage(currentPage) {
-  return Math.floor(currentPage) + 1;
-}
-
 export function listJuzStarts() {
   return listNumbers(JUZ_COUNT).map(number => ({
     kind: 'juz',

@@ -1,5 +1,5 @@
 import {addDays, getLaterDate} from '../dates/calendarDates';
-import {getPageRange} from '../prayers/prayerSlots';
+import {getPageRange} from '../pages';
 import {calculateProgress} from '../progress/calculateProgress';
 
 /** Returns how many days pass before more pages can fall due. An excess can cover several. */

@@ -24,8 +24,8 @@ const SUGGESTED_HOURS = [20, 5, 13, 16, 18, 21, 6, 9, 12, 15];
 
 /** Returns a time for a new reminder that none of `reminders` has. */
 export function suggestReminderTime(reminders) {
-  const freeHour = SUGGESTED_HOURS.find(
+  const unusedHour = SUGGESTED_HOURS.find(
     hour => !reminders.some(item => item.hour === hour && item.minute === 0),
   );
-  return {hour: freeHour ?? SUGGESTED_HOURS[0], minute: 0};
+  return {hour: unusedHour ?? SUGGESTED_HOURS[0], minute: 0};
 }

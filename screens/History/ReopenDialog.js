@@ -1,20 +1,13 @@
 import {ConfirmDialog} from '../../components/dialogs/ConfirmDialog';
 import {RecordLoadingState} from '../../components/layout/RecordLoadingState';
 import {useCommands, useLocalizer} from '../../contexts/StoreContext';
-import {useShowToast} from '../../contexts/ToastContext';
 import {useTargetRecord} from '../../hooks/useTargetRecord';
 
 export function ReopenDialog({targetId, onClose}) {
   const {t, formatLog} = useLocalizer();
   const {reopenTarget} = useCommands();
-  const showToast = useShowToast();
   const {record, error, retry} = useTargetRecord(targetId);
   const lastLog = record?.logs.at(-1);
-
-  async function reopenAndNotify() {
-    await reopenTarget(targetId);
-    showToast({message: t('reopen.done')});
-  }
 
   return (
     <ConfirmDialog
@@ -29,7 +22,8 @@ export function ReopenDialog({targetId, onClose}) {
       confirmLabel={t('reopen.action')}
       isDestructive
       isConfirmDisabled={!lastLog}
-      onConfirm={reopenAndNotify}
+      successMessage={t('reopen.done')}
+      onConfirm={() => reopenTarget(targetId)}
       onClose={onClose}>
       {!record && <RecordLoadingState error={error} onRetry={retry} />}
     </ConfirmDialog>

@@ -8,11 +8,8 @@ import {useServices} from '../../contexts/ServicesContext';
 import {useLocalizer, useToday} from '../../contexts/StoreContext';
 import {useAction} from '../../hooks/useAction';
 import {formatProgressShareText} from '../../localization/formatShareText';
-import {
-  getNextPage,
-  getPagePosition,
-  getQuranAppUrl,
-} from '../../logic/quran/positions';
+import {getNextPage} from '../../logic/pages';
+import {getPagePosition, getQuranAppUrl} from '../../logic/quran/positions';
 
 function QuranAppRow({position, page}) {
   const {t, formatPosition} = useLocalizer();

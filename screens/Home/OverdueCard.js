@@ -5,7 +5,7 @@ import {Button} from '../../components/buttons/Button';
 import {EndDateDialog} from '../../components/targets/EndDateDialog';
 import {useLocalizer, useToday} from '../../contexts/StoreContext';
 import {countDays} from '../../logic/dates/calendarDates';
-import {getNextPage} from '../../logic/quran/positions';
+import {getNextPage} from '../../logic/pages';
 import {StatusCard} from './StatusCard';
 
 export function OverdueCard({record, progress}) {

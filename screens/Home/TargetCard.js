@@ -8,7 +8,8 @@ import {Caption, Text} from '../../components/text/Text';
 import {useLocalizer} from '../../contexts/StoreContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {countDays} from '../../logic/dates/calendarDates';
-import {getNextPage, getPagePosition} from '../../logic/quran/positions';
+import {getNextPage} from '../../logic/pages';
+import {getPagePosition} from '../../logic/quran/positions';
 import {RADIUS, SPACING} from '../../styles/metrics';
 import {ProgressRing} from './ProgressRing';
 

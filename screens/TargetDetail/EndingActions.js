@@ -5,20 +5,17 @@ import {ListCard} from '../../components/lists/ListCard';
 import {ListRow} from '../../components/lists/ListRow';
 import {DeleteTargetDialog} from '../../components/targets/DeleteTargetDialog';
 import {useCommands, useLocalizer} from '../../contexts/StoreContext';
-import {useShowToast} from '../../contexts/ToastContext';
 import {useCloseScreen} from '../../hooks/useCloseScreen';
 
 export function EndingActions({record, progress}) {
   const {t} = useLocalizer();
   const {abandonTarget} = useCommands();
-  const showToast = useShowToast();
   const closeScreen = useCloseScreen();
   const [openDialog, setOpenDialog] = useState(null);
   const closeDialog = () => setOpenDialog(null);
 
   async function abandonAndClose() {
     await abandonTarget();
-    showToast({message: t('abandon.done')});
     closeScreen();
   }
 
@@ -46,6 +43,7 @@ export function EndingActions({record, progress}) {
           message={t('abandon.message', {page: progress.currentPage})}
           confirmLabel={t('abandon.confirm')}
           isDestructive
+          successMessage={t('abandon.done')}
           onConfirm={abandonAndClose}
           onClose={closeDialog}
         />

@@ -6,13 +6,11 @@ import {ListRow} from '../../components/lists/ListRow';
 import {EndDateDialog} from '../../components/targets/EndDateDialog';
 import {ResumeDialog} from '../../components/targets/ResumeDialog';
 import {useCommands, useLocalizer} from '../../contexts/StoreContext';
-import {useShowToast} from '../../contexts/ToastContext';
 import {PaceDialog} from './PaceDialog';
 
 export function PlanActions({record, progress}) {
   const {t} = useLocalizer();
   const {pauseTarget} = useCommands();
-  const showToast = useShowToast();
   const [openDialog, setOpenDialog] = useState(null);
   const closeDialog = () => setOpenDialog(null);
   const {hasStarted, isPaused} = progress;
@@ -25,11 +23,6 @@ export function PlanActions({record, progress}) {
       testID={`detail.${name}`}
     />
   );
-
-  async function pauseAndNotify() {
-    await pauseTarget();
-    showToast({message: t('pause.done')});
-  }
 
   return (
     <>
@@ -58,7 +51,8 @@ export function PlanActions({record, progress}) {
           title={t('pause.title')}
           message={t('pause.message')}
           confirmLabel={t('detail.actions.pause')}
-          onConfirm={pauseAndNotify}
+          successMessage={t('pause.done')}
+          onConfirm={pauseTarget}
           onClose={closeDialog}
         />
       )}

@@ -2,7 +2,7 @@
 import fc from 'fast-check';
 
 import {addDays} from '../../logic/dates/calendarDates';
-import {getNextPage} from '../../logic/quran/positions';
+import {getNextPage} from '../../logic/pages';
 import {
   createEndDateChange,
   createPaceChange,
